@@ -1,0 +1,11 @@
+from functools import cache
+
+from django.conf import settings
+from redis import Redis
+
+TIMEOUT_SECONDS = 5
+
+
+@cache
+def get_redis_client() -> Redis:
+    return Redis.from_url(settings.REDIS_URL, socket_connect_timeout=TIMEOUT_SECONDS, socket_timeout=TIMEOUT_SECONDS)

@@ -1,0 +1,1 @@
+BACKTESTS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

@@ -1,0 +1,33 @@
+from config.settings.accounts import ACCOUNTS_BEAT_SCHEDULE
+from config.settings.backtests import BACKTESTS_BEAT_SCHEDULE
+from config.settings.base import REDIS_URL, TIME_ZONE
+from config.settings.deployments import DEPLOYMENTS_BEAT_SCHEDULE
+from config.settings.feed import FEED_BEAT_SCHEDULE
+from config.settings.market import MARKET_BEAT_SCHEDULE
+from config.settings.notifications import NOTIFICATIONS_BEAT_SCHEDULE
+from config.settings.orders import ORDERS_BEAT_SCHEDULE
+from config.settings.scanners import SCANNERS_BEAT_SCHEDULE
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TIMEZONE = TIME_ZONE
+
+# Long tasks name the `backtests` queue, so that they never delay an alert.
+CELERY_TASK_DEFAULT_QUEUE = "live"
+CELERY_TASK_IGNORE_RESULT = True
+
+# Every task is idempotent, so a task whose worker died is delivered again.
+CELERY_TASK_ACKS_LATE = True
+CELERY_TASK_REJECT_ON_WORKER_LOST = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+CELERY_BEAT_SCHEDULE = {
+    **ACCOUNTS_BEAT_SCHEDULE,
+    **BACKTESTS_BEAT_SCHEDULE,
+    **DEPLOYMENTS_BEAT_SCHEDULE,
+    **FEED_BEAT_SCHEDULE,
+    **MARKET_BEAT_SCHEDULE,
+    **NOTIFICATIONS_BEAT_SCHEDULE,
+    **ORDERS_BEAT_SCHEDULE,
+    **SCANNERS_BEAT_SCHEDULE,
+}

@@ -1,0 +1,1 @@
+DEPLOYMENTS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

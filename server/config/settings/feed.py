@@ -1,0 +1,1 @@
+FEED_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

@@ -1,0 +1,1 @@
+MARKET_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

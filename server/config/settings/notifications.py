@@ -1,0 +1,1 @@
+NOTIFICATIONS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

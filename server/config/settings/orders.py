@@ -1,0 +1,1 @@
+ORDERS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

@@ -1,0 +1,1 @@
+SCANNERS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}

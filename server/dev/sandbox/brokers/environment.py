@@ -1,0 +1,1 @@
+BROKER_VARIABLES: dict[str, str] = {}

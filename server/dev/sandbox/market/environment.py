@@ -1,0 +1,1 @@
+MARKET_DATA_VARIABLES: dict[str, str] = {}

@@ -1,0 +1,23 @@
+"""Production settings with local defaults: the sandbox in place of the brokers, and email written to files."""
+
+# ruff: noqa: E402, F403, F405
+import os
+
+from dev.environment import PREVIEW_PORT, PREVIEW_URL, SERVER_VARIABLES, STATE_DIRECTORY
+from dev.sandbox.brokers.environment import BROKER_VARIABLES
+from dev.sandbox.market.environment import MARKET_DATA_VARIABLES
+
+for name, value in (SERVER_VARIABLES | MARKET_DATA_VARIABLES | BROKER_VARIABLES).items():
+    os.environ.setdefault(name, value)
+
+from config.settings import *
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+
+# The browser preview is served from another origin than the API.
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
+CORS_ALLOWED_ORIGINS = [PREVIEW_URL, f"http://localhost:{PREVIEW_PORT}"]
+CORS_ALLOW_HEADERS = ["*", "authorization"]
+
+EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
+EMAIL_FILE_PATH = STATE_DIRECTORY / "emails"
