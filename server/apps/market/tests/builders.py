@@ -1,0 +1,49 @@
+from datetime import date, time
+from decimal import Decimal
+
+from django.utils import timezone
+
+from apps.market.futures import format_future_name, format_future_symbol
+from apps.market.models import BrokerInstrument, CalendarDay, Instrument
+from engine.markets import Broker, Exchange, Segment
+
+
+def create_instrument(symbol="RELIANCE", **fields):
+    return Instrument.objects.create(symbol=symbol, **{"name": f"{symbol} Ltd.", **fields})
+
+
+def create_instruments(count, **fields):
+    return Instrument.objects.bulk_create(
+        Instrument(symbol=f"STOCK{index:03}", name=f"Stock {index} Ltd.", **fields) for index in range(count)
+    )
+
+
+def create_future(root="CRUDEOILM", expiry=date(2099, 1, 19), **fields):
+    defaults = {
+        "symbol": format_future_symbol(root, expiry, is_weekly=fields.get("is_weekly", False)),
+        "name": format_future_name(root, expiry),
+        "segment": Segment.COMMODITY_FUTURE,
+        "tick_size": Decimal(1),
+        "contract_multiplier": 10,
+    }
+    return create_instrument(root=root, expiry=expiry, **defaults | fields)
+
+
+def create_dynamic_contract(root="CRUDEOILM", **fields):
+    return create_future(root, expiry=None, is_dynamic=True, **fields)
+
+
+def create_broker_instrument(instrument, broker=Broker.ZERODHA, **fields):
+    token = str(instrument.id) if broker == Broker.ZERODHA else f"NSE_EQ|{instrument.symbol}"
+    defaults = {"token": token, "trading_symbol": instrument.symbol}
+    return BrokerInstrument.objects.create(instrument=instrument, broker=broker, **defaults | fields)
+
+
+def create_calendar_day(day, open_time=None, close_time=None, exchange=Exchange.NSE):
+    """Create a holiday, or a special session if the times are given."""
+    times = {"open_time": open_time, "close_time": close_time}
+    return CalendarDay.objects.update_or_create(exchange=exchange, date=day, defaults=times)[0]
+
+
+def open_market_today(exchange=Exchange.NSE):
+    return create_calendar_day(timezone.localdate(), time.min, time.min, exchange)
