@@ -63,10 +63,15 @@ def trail_stop(rules: LevelRules, levels: Levels, high: float, low: float) -> Le
 
 
 @register_jitable
-def find_level_exit(rules: LevelRules, levels: Levels, price: float) -> ExitReason | None:
-    """Return the exit reason if `price` is at or beyond the stop or the target."""
-    if is_at_least(rules.sign * levels.stop_price, rules.sign * price):
-        return ExitReason.TRAILING_STOP if levels.has_stop_trailed else ExitReason.STOP_LOSS
-    if is_at_least(rules.sign * price, rules.sign * levels.target_price):
-        return ExitReason.TARGET
-    return None
+def is_stop_hit(rules: LevelRules, levels: Levels, price: float) -> bool:
+    return is_at_least(rules.sign * levels.stop_price, rules.sign * price)
+
+
+@register_jitable
+def is_target_hit(rules: LevelRules, levels: Levels, price: float) -> bool:
+    return is_at_least(rules.sign * price, rules.sign * levels.target_price)
+
+
+@register_jitable
+def get_stop_reason(levels: Levels) -> ExitReason:
+    return ExitReason.TRAILING_STOP if levels.has_stop_trailed else ExitReason.STOP_LOSS

@@ -74,16 +74,16 @@ def compute_session_limits(rules: TimingRules, open_timestamp: int, close_timest
 
 @register_jitable
 def is_entry_allowed(
-    rules: TimingRules, limits: SessionLimits, signal_timestamp: int, fill_timestamp: int, entry_count: int
+    rules: TimingRules, limits: SessionLimits, fill_timestamp: int, is_first_candle: bool, entry_count: int
 ) -> bool:
     """Return whether a signal may fill. Both ends of the entry window are inclusive.
 
-    `signal_timestamp` and `fill_timestamp` are the starts of the signal's candle and of the next candle. `limits` and
-    `entry_count`, the instrument's entries so far, are those of the fill's session.
+    `fill_timestamp` is the start of the candle after the signal. `is_first_candle` is true if that candle is the first
+    of its session. `limits` and `entry_count`, the instrument's entries so far, are those of that session.
     """
     if entry_count >= rules.max_entry_count or fill_timestamp >= limits.square_off_timestamp:
         return False
-    if rules.is_intraday and signal_timestamp < limits.midnight_timestamp:
+    if rules.is_intraday and is_first_candle:
         return False
     # A 1D candle starts at midnight, but its first price is traded at the session's open.
     fill_seconds = max(fill_timestamp, limits.open_timestamp) - limits.midnight_timestamp
