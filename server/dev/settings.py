@@ -19,5 +19,5 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGINS = [PREVIEW_URL, f"http://localhost:{PREVIEW_PORT}"]
 CORS_ALLOW_HEADERS = ["*", "authorization"]
 
-EMAIL_BACKEND = "django.core.mail.backends.filebased.EmailBackend"
+EMAIL_BACKEND = "dev.email.EmailBackend"
 EMAIL_FILE_PATH = STATE_DIRECTORY / "emails"

@@ -14,6 +14,7 @@ from apps.common.models import BaseModel
 # Omits 0, O, 1, I and L, which are easy to mistype.
 REFERRAL_CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789"
 REFERRAL_CODE_LENGTH = 8
+DISPLAY_NAME_MAX_LENGTH = 100
 
 
 def compute_trial_end() -> datetime:
@@ -43,7 +44,7 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
 
     # Null for an account that was created by a broker sign-in.
     email = models.EmailField(unique=True, null=True, blank=True)
-    display_name = models.CharField(max_length=100, blank=True)
+    display_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
     # The plan that was granted. `apps.plans.services.get_plan` also applies its end time.
     plan = models.CharField(choices=Plan, default=Plan.TRIAL)
     trial_ends_at = models.DateTimeField(default=compute_trial_end)
@@ -62,3 +63,27 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
 
     def __str__(self) -> str:
         return self.email or self.display_name
+
+
+class DeviceSession(BaseModel):
+    """One sign-in on one device. Deleting the row revokes its access and refresh tokens."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
+    # The newest token generation that the device has presented. Each refresh issues the next generation.
+    generation = models.PositiveIntegerField(default=0)
+    refreshed_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"Session of {self.user}"
+
+
+class EmailCode(models.Model):
+    """The one valid code for an email address."""
+
+    email = models.EmailField(unique=True)
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+
+    def __str__(self) -> str:
+        return f"Code for {self.email}"

@@ -2,7 +2,7 @@ from config.settings.environment import env
 
 REST_FRAMEWORK = {
     "COERCE_DECIMAL_TO_STRING": False,
-    "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["apps.accounts.authentication.BearerAuthentication"],
     "DEFAULT_PAGINATION_CLASS": "apps.common.pagination.NewestFirstPagination",
     "DEFAULT_PARSER_CLASSES": ["rest_framework.parsers.JSONParser"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -20,5 +20,9 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "POSTPROCESSING_HOOKS": ["apps.common.schema.add_error_responses", "apps.common.schema.add_websocket_messages"],
+    "POSTPROCESSING_HOOKS": [
+        "apps.common.schema.add_error_responses",
+        "apps.common.schema.add_websocket_messages",
+        "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
+    ],
 }
