@@ -1,0 +1,73 @@
+import asyncio
+import json
+from typing import Any
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from rest_framework.exceptions import ValidationError
+
+from apps.accounts.errors import SessionEndedError
+from apps.accounts.sessions import authenticate_access_token, get_session_group_name
+from apps.common.validation import validate_input
+from apps.common.websocket import get_user_group_name
+from apps.realtime.messages import AuthenticatedMessage, AuthenticateMessage, PongMessage
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_CODE_BAD_MESSAGE = 4400
+CLOSE_CODE_NOT_AUTHENTICATED = 4401
+
+
+class AppConsumer(AsyncWebsocketConsumer):
+    """The app's one WebSocket. It sends nothing until the first message has authenticated it."""
+
+    is_authenticated = False
+
+    async def connect(self) -> None:
+        self.authentication_timer = asyncio.create_task(self.close_after_authentication_timeout())
+        await self.accept()
+
+    async def disconnect(self, code: int) -> None:
+        self.authentication_timer.cancel()
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        try:
+            await self.handle_message(json.loads(text_data or ""))
+        except (json.JSONDecodeError, ValidationError):
+            await self.close(CLOSE_CODE_BAD_MESSAGE)
+        except SessionEndedError:
+            await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
+
+    async def handle_message(self, message: Any) -> None:
+        match message:
+            case {"type": "authenticate"} if not self.is_authenticated:
+                await self.authenticate_connection(validate_input(AuthenticateMessage, message)["access_token"])
+            case _ if not self.is_authenticated:
+                await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
+            case {"type": "ping"}:
+                await self.join_groups()
+                await self.send(PongMessage({}).render_json())
+            case _:
+                await self.close(CLOSE_CODE_BAD_MESSAGE)
+
+    async def authenticate_connection(self, access_token: str) -> None:
+        session = await database_sync_to_async(authenticate_access_token)(access_token)
+        self.authentication_timer.cancel()
+        self.is_authenticated = True
+        self.groups = [get_user_group_name(session.user_id), get_session_group_name(session.id)]
+        await self.join_groups()
+        await self.send(AuthenticatedMessage({}).render_json())
+
+    async def join_groups(self) -> None:
+        """Add or renew the memberships, which expire after a day and do not survive a Redis restart."""
+        for group_name in self.groups:
+            await self.channel_layer.group_add(group_name, self.channel_name)
+
+    async def close_after_authentication_timeout(self) -> None:
+        await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+        await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
+
+    async def forward_message(self, event: dict[str, str]) -> None:
+        await self.send(event["text"])
+
+    async def end_session(self, event: dict[str, str]) -> None:
+        await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
