@@ -1,0 +1,45 @@
+"""The long-running processes of a development stack."""
+
+import sys
+
+from dev.environment import API_PORT, IS_MARKET_SIMULATED, REPOSITORY_DIRECTORY, STATE_DIRECTORY
+
+Command = list[str]
+
+CELERY = [sys.executable, "-m", "celery", "--app", "config", "--quiet"]
+NPM_RUN = ["npm", "--prefix", str(REPOSITORY_DIRECTORY / "packages" / "app"), "run", "--silent"]
+
+
+def get_commands() -> dict[str, Command]:
+    """Return each process's command by name. They run in the server directory."""
+    commands = {
+        "api": [
+            sys.executable,
+            "-m",
+            "uvicorn",
+            "config.asgi:application",
+            f"--port={API_PORT}",
+            "--log-level=warning",
+        ],
+        "live": get_worker_command("live"),
+        "backtests": get_worker_command("backtests"),
+        "beat": [*CELERY, "beat", f"--schedule={STATE_DIRECTORY / 'beat-schedule'}"],
+        "sandbox": [sys.executable, "-m", "dev.sandbox"],
+        "preview": [*NPM_RUN, "preview"],
+        "metro": [*NPM_RUN, "metro"],
+    }
+    if IS_MARKET_SIMULATED:
+        commands["feed"] = [sys.executable, "manage.py", "run_feed"]
+    return commands
+
+
+def get_worker_command(queue_name: str) -> Command:
+    return [
+        *CELERY,
+        "worker",
+        f"--queues={queue_name}",
+        f"--hostname={queue_name}@%h",
+        "--concurrency=2",
+        "--without-gossip",
+        "--without-mingle",
+    ]
