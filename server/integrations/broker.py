@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Protocol
+from typing import ClassVar, Protocol
 
 from integrations.broker_types import (
     BrokerHolding,
@@ -32,17 +32,6 @@ class HostedPage:
     redirect_url: str
 
 
-class BrokerAuthenticator(Protocol):
-    # The query parameter of the login redirect that contains the single-use code.
-    code_parameter: str
-
-    def build_login_page(self, state: str) -> HostedPage:
-        """Return the login page, whose redirect echoes `state`."""
-
-    def exchange_code(self, code: str, now: datetime) -> BrokerSession:
-        """Exchange a login code for an access token. One attempt consumes `code`."""
-
-
 class BrokerReader(Protocol):
     def get_profile(self) -> BrokerProfile: ...
 
@@ -68,3 +57,18 @@ class BrokerClient(BrokerReader, Protocol):
 
     def log_out(self) -> None:
         """Invalidate the access token."""
+
+
+class BrokerGateway(Protocol):
+    """The operator's app at one broker. It logs users in and creates their clients."""
+
+    # The query parameter of the login redirect that contains the single-use code.
+    code_parameter: ClassVar[str]
+
+    def build_login_page(self, state: str) -> HostedPage:
+        """Return the login page, whose redirect echoes `state`."""
+
+    def exchange_code(self, code: str, now: datetime) -> BrokerSession:
+        """Exchange a login code for an access token. One attempt consumes `code`."""
+
+    def create_client(self, *, account_id: str, access_token: str) -> BrokerClient: ...

@@ -120,9 +120,9 @@ class BrokerHolding:
     # The exchange can be BSE for a share that also trades on NSE.
     instrument: InstrumentReference
     isin: str
-    # Every share that the user owns, including unsettled, pledged and margin-funded shares.
+    # Shares owned after today's sales, including unsettled, pledged and margin-funded shares.
     quantity: int
-    # The part of `quantity` that a delivery order can sell now.
+    # The part of `quantity` that is neither pledged nor margin-funded. Open sell orders do not reduce it.
     sellable_quantity: int
     average_price: Decimal
     last_price: Decimal

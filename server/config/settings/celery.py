@@ -1,6 +1,7 @@
 from config.settings.accounts import ACCOUNTS_BEAT_SCHEDULE
 from config.settings.backtests import BACKTESTS_BEAT_SCHEDULE
 from config.settings.base import REDIS_URL, TIME_ZONE
+from config.settings.brokers import BROKERS_BEAT_SCHEDULE
 from config.settings.deployments import DEPLOYMENTS_BEAT_SCHEDULE
 from config.settings.feed import FEED_BEAT_SCHEDULE
 from config.settings.market import MARKET_BEAT_SCHEDULE
@@ -24,6 +25,7 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_BEAT_SCHEDULE = {
     **ACCOUNTS_BEAT_SCHEDULE,
     **BACKTESTS_BEAT_SCHEDULE,
+    **BROKERS_BEAT_SCHEDULE,
     **DEPLOYMENTS_BEAT_SCHEDULE,
     **FEED_BEAT_SCHEDULE,
     **MARKET_BEAT_SCHEDULE,

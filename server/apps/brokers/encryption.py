@@ -1,0 +1,18 @@
+from cryptography.fernet import Fernet, InvalidToken, MultiFernet
+from django.conf import settings
+
+
+def encrypt_token(access_token: str) -> str:
+    return create_cipher().encrypt(access_token.encode()).decode()
+
+
+def decrypt_token(ciphertext: str) -> str | None:
+    """Return None if no key in `BROKER_TOKEN_KEYS` decrypts `ciphertext`."""
+    try:
+        return create_cipher().decrypt(ciphertext).decode()
+    except InvalidToken:
+        return None
+
+
+def create_cipher() -> MultiFernet:
+    return MultiFernet([Fernet(key) for key in settings.BROKER_TOKEN_KEYS])

@@ -1,0 +1,44 @@
+from django.conf import settings
+
+from apps.accounts.models import User
+from apps.brokers.errors import BrokerNotLinkedError, BrokerSegmentDisabledError
+from apps.brokers.models import BrokerLink, get_broker_name
+from engine.markets import Broker, Segment
+
+SEGMENT_NAMES = {Segment.EQUITY: "equity", Segment.CURRENCY_FUTURE: "currency", Segment.COMMODITY_FUTURE: "commodity"}
+
+
+def list_links(user: User) -> list[BrokerLink]:
+    """Return the links of `user`, active or expired, in the order in which they were created."""
+    return list(BrokerLink.objects.filter(user=user).order_by("created_at"))
+
+
+def get_link(user: User, broker: str) -> BrokerLink:
+    link = BrokerLink.objects.filter(user=user, broker=broker).first()
+    if link is None:
+        raise BrokerNotLinkedError(f"Link your {get_broker_name(broker)} account to trade.")
+    return link
+
+
+def require_any_link(user: User) -> None:
+    if not BrokerLink.objects.filter(user=user).exists():
+        raise BrokerNotLinkedError
+
+
+def get_charges_broker(user: User) -> Broker:
+    """Return the broker whose rates apply to the simulated trades of `user`: the first linked, else Zerodha."""
+    links = list_links(user)
+    return Broker(links[0].broker) if links else Broker.ZERODHA
+
+
+def get_enabled_segments(broker: str) -> list[Segment]:
+    return settings.BROKER_SEGMENTS[Broker(broker)]
+
+
+def require_enabled_segment(broker: str, segment: str) -> None:
+    if segment not in get_enabled_segments(broker):
+        name = get_broker_name(broker)
+        raise BrokerSegmentDisabledError(
+            f"{name} does not accept {SEGMENT_NAMES[Segment(segment)]} orders from Niyam. "
+            f"Use another broker or the {name} app."
+        )
