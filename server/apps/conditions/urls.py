@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.conditions.views import DescribeConditionView, IndicatorCatalogueView
+
+urlpatterns = [
+    path("indicators", IndicatorCatalogueView.as_view()),
+    path("conditions/describe", DescribeConditionView.as_view()),
+]

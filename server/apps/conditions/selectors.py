@@ -1,0 +1,36 @@
+from typing import Any
+
+from engine.conditions import Condition, ConditionError, validate_condition
+from engine.conditions.parsing import CONSTANT, MAX_CONDITION_COUNT, OFFSET, SCALE_FACTOR
+from engine.conditions.sentences import COMPARATOR_LABELS, PATTERN_COMPARATOR_LABELS, build_sentence_parts
+from engine.conditions.validation import list_operand_timeframes
+from engine.indicators import CATEGORIES
+from engine.timeframes import Timeframe
+
+
+def get_catalogue() -> dict[str, Any]:
+    return {
+        "categories": CATEGORIES,
+        "comparators": [
+            {"value": comparator, "label": label, "pattern_label": PATTERN_COMPARATOR_LABELS.get(comparator)}
+            for comparator, label in COMPARATOR_LABELS.items()
+        ],
+        "timeframes": [
+            {"timeframe": timeframe, "operand_timeframes": list_operand_timeframes(timeframe)}
+            for timeframe in Timeframe
+        ],
+        "offset": OFFSET,
+        "scale_factor": SCALE_FACTOR,
+        "constant": CONSTANT,
+        "max_condition_count": MAX_CONDITION_COUNT,
+    }
+
+
+def describe_draft(condition: Condition, timeframe: Timeframe) -> dict[str, str | None]:
+    """Return the sentence parts of `condition`, with the validation error that saving it would raise."""
+    parts = build_sentence_parts(condition)._asdict()
+    try:
+        validate_condition(condition, timeframe)
+    except ConditionError as error:
+        return {**parts, "error": error.message}
+    return {**parts, "error": None}

@@ -1,0 +1,15 @@
+from engine.indicators.catalogue import CANDLE_FIELD_KEYS, CATEGORIES, INDICATORS
+from engine.indicators.definition import Category, Indicator, Output, Parameter, Plot
+from engine.indicators.inputs import Inputs
+
+__all__ = [
+    "CANDLE_FIELD_KEYS",
+    "CATEGORIES",
+    "INDICATORS",
+    "Category",
+    "Indicator",
+    "Inputs",
+    "Output",
+    "Parameter",
+    "Plot",
+]

@@ -1,0 +1,53 @@
+"""Element-wise operations on series in which NaN means undefined."""
+
+from collections.abc import Callable
+from typing import Any
+
+import numpy as np
+
+from engine.arrays import FloatArray, IntArray
+
+
+def shift_values(values: FloatArray, offset: int = 1) -> FloatArray:
+    """Return the value `offset` elements earlier, which is undefined for the first `offset` elements."""
+    if offset == 0:
+        return values
+    shifted = np.full(len(values), np.nan)
+    shifted[offset:] = values[:-offset]
+    return shifted
+
+
+def select_values(values: FloatArray, indexes: IntArray) -> FloatArray:
+    """Return `values[indexes]`, where the index -1 selects an undefined value."""
+    return np.append(values, np.nan)[indexes]
+
+
+def divide_values(numerator: FloatArray, denominator: FloatArray, fallback: float = np.nan) -> FloatArray:
+    """Return the quotient, or `fallback` where `denominator` is 0."""
+    return np.divide(numerator, denominator, out=np.full(len(denominator), fallback), where=denominator != 0)
+
+
+def compute_change(values: FloatArray, period: int = 1) -> FloatArray:
+    return values - shift_values(values, period)
+
+
+def compute_difference_pct(values: FloatArray, reference: FloatArray) -> FloatArray:
+    return 100 * divide_values(values - reference, reference)
+
+
+def compute_change_pct(values: FloatArray, period: int = 1) -> FloatArray:
+    return compute_difference_pct(values, shift_values(values, period))
+
+
+def apply_to_defined(function: Callable[..., FloatArray], values: FloatArray, *arguments: Any) -> FloatArray:
+    """Call `function` on the defined `values` only; the result is undefined wherever `values` is.
+
+    TradingView skips undefined inputs in this way. In TA-Lib, one NaN makes every later value NaN.
+    """
+    is_undefined = np.isnan(values)
+    if not np.count_nonzero(is_undefined):
+        return function(values, *arguments)
+    is_defined = ~is_undefined
+    result = np.full(len(values), np.nan)
+    result[is_defined] = function(values[is_defined], *arguments)
+    return result

@@ -1,0 +1,18 @@
+"""The number of candles after which a recursive average is independent of its seed, to a relative 1e-6."""
+
+MIN_RECURSIVE_WARM_UP = 500
+EMA_WARM_UP_PERIODS = 10
+WILDER_WARM_UP_PERIODS = 20
+
+
+def sum_periods(**params: float) -> int:
+    """Return the sum of the integer `params`."""
+    return sum(value for value in params.values() if isinstance(value, int))
+
+
+def get_ema_warm_up(**params: float) -> int:
+    return max(MIN_RECURSIVE_WARM_UP, EMA_WARM_UP_PERIODS * sum_periods(**params))
+
+
+def get_wilder_warm_up(**params: float) -> int:
+    return max(MIN_RECURSIVE_WARM_UP, WILDER_WARM_UP_PERIODS * sum_periods(**params))
