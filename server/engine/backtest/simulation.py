@@ -1,0 +1,133 @@
+"""The compiled loop that turns signals into fills. Its rules are the functions that live bots call too."""
+
+from typing import NamedTuple
+
+import numpy as np
+from numba import njit
+
+from engine.arrays import BoolArray, FloatArray, IntArray
+from engine.backtest.trades import Trades
+from engine.levels import (
+    ExitReason,
+    LevelRules,
+    Levels,
+    compute_levels,
+    get_stop_reason,
+    is_stop_hit,
+    is_target_hit,
+    trail_stop,
+)
+from engine.sizing import SizingRules, compute_quantity
+from engine.timing import TimingRules, compute_session_limits, is_entry_allowed
+
+
+class SimulationData(NamedTuple):
+    """The candles of the traded period and their sessions.
+
+    `entry_orders[i]` and `exit_orders[i]` hold the value of the condition group at the close before candle `i`.
+    """
+
+    timestamp: IntArray
+    open: FloatArray
+    high: FloatArray
+    low: FloatArray
+    close: FloatArray
+    entry_orders: BoolArray
+    exit_orders: BoolArray
+    session_end_indexes: IntArray
+    session_open_timestamps: IntArray
+    session_close_timestamps: IntArray
+
+
+class SimulationRules(NamedTuple):
+    """`final_exit_reason` closes a position that is still open on the last candle."""
+
+    levels: LevelRules
+    sizing: SizingRules
+    timing: TimingRules
+    contract_multiplier: float
+    final_exit_reason: ExitReason
+
+
+class Exit(NamedTuple):
+    candle_index: int
+    price: float
+    reason: ExitReason
+    levels: Levels
+
+
+@njit(cache=True)
+def simulate_fills(data: SimulationData, rules: SimulationRules, trades: Trades) -> tuple[int, int]:
+    """Write the fills into `trades`, which has one element per entry order.
+
+    Return the number of trades, and the number of entries skipped because their quantity was 0.
+    """
+    trade_count = skipped_count = start_index = 0
+    last_exit_index = -1
+    for session_index, end_index in enumerate(data.session_end_indexes):
+        limits = compute_session_limits(
+            rules.timing, data.session_open_timestamps[session_index], data.session_close_timestamps[session_index]
+        )
+        last_index = (end_index if rules.timing.is_intraday else len(data.timestamp)) - 1
+        entry_count = 0
+        for index in range(start_index, end_index):
+            if not data.entry_orders[index] or index <= last_exit_index:
+                continue
+            if not is_entry_allowed(rules.timing, limits, data.timestamp[index], index == start_index, entry_count):
+                continue
+            quantity = compute_quantity(rules.sizing, data.open[index], rules.contract_multiplier)
+            if quantity == 0:
+                skipped_count += 1
+                continue
+            position_exit = find_exit(data, rules, index, last_index, limits.square_off_timestamp)
+            record_fills(trades[trade_count], data, index, quantity, position_exit)
+            last_exit_index = position_exit.candle_index
+            trade_count += 1
+            entry_count += 1
+        start_index = end_index
+    return trade_count, skipped_count
+
+
+@njit(cache=True)
+def find_exit(
+    data: SimulationData, rules: SimulationRules, entry_index: int, last_index: int, square_off_timestamp: int
+) -> Exit:
+    """Return the exit of the position that opens on `entry_index` and cannot stay open after `last_index`."""
+    levels = compute_levels(rules.levels, data.open[entry_index])
+    for index in range(entry_index, last_index + 1):
+        open_price, high, low = data.open[index], data.high[index], data.low[index]
+        if index > entry_index:
+            levels = trail_stop(rules.levels, levels, data.high[index - 1], data.low[index - 1])
+            if data.exit_orders[index]:
+                return Exit(index, open_price, ExitReason.EXIT_CONDITION, levels)
+
+        if is_stop_hit(rules.levels, levels, open_price):
+            return Exit(index, open_price, get_stop_reason(levels), levels)
+        if is_target_hit(rules.levels, levels, open_price):
+            return Exit(index, open_price, ExitReason.TARGET, levels)
+        if data.timestamp[index] >= square_off_timestamp:
+            return Exit(index, open_price, ExitReason.SQUARE_OFF, levels)
+
+        adverse_price, favourable_price = (low, high) if rules.levels.sign > 0 else (high, low)
+        if is_stop_hit(rules.levels, levels, adverse_price):
+            return Exit(index, levels.stop_price, get_stop_reason(levels), levels)
+        if is_target_hit(rules.levels, levels, favourable_price):
+            return Exit(index, levels.target_price, ExitReason.TARGET, levels)
+        if data.timestamp[index] + rules.timing.candle_seconds >= square_off_timestamp:
+            return Exit(index, data.close[index], ExitReason.SQUARE_OFF, levels)
+
+    is_last_candle = last_index == len(data.timestamp) - 1
+    last_reason = rules.final_exit_reason if is_last_candle else ExitReason.SQUARE_OFF
+    return Exit(last_index, data.close[last_index], last_reason, levels)
+
+
+@njit(cache=True)
+def record_fills(trade: np.void, data: SimulationData, entry_index: int, quantity: int, position_exit: Exit) -> None:
+    trade["entry_timestamp"] = data.timestamp[entry_index]
+    trade["entry_price"] = data.open[entry_index]
+    trade["quantity"] = quantity
+    trade["exit_timestamp"] = data.timestamp[position_exit.candle_index]
+    trade["exit_price"] = position_exit.price
+    trade["exit_reason"] = position_exit.reason.value
+    trade["stop_price"] = position_exit.levels.stop_price
+    trade["target_price"] = position_exit.levels.target_price
