@@ -1,6 +1,5 @@
 from decimal import Decimal
 
-from django.conf import settings
 from django.db import models
 from django.db.models import F, Q
 
@@ -13,22 +12,13 @@ from engine.timeframes import Timeframe
 MAX_SYMBOL_LENGTH = 40
 
 
-class DataOrigin(models.TextChoices):
-    EXCHANGE = "exchange"
-    SIMULATED = "simulated"
-
-
-def get_feed_origin() -> str:
-    """Return the `DataOrigin` of the configured market data source."""
-    return settings.MARKET_DATA_ORIGIN
-
-
 class Instrument(models.Model):
     """An equity, a futures contract, or a dynamic contract, which stands for the current contract of its root."""
 
     symbol = models.CharField(max_length=MAX_SYMBOL_LENGTH, unique=True)
     name = models.CharField(max_length=200)
     isin = models.CharField("ISIN", max_length=12, blank=True)
+    exchange_token = models.CharField(max_length=20, blank=True, help_text="The exchange's own id.")
     segment = models.CharField(max_length=16, choices=get_enum_choices(Segment), default=Segment.EQUITY.value)
     sector = models.CharField(max_length=100, blank=True)
     root = models.CharField(max_length=20, blank=True, help_text="The underlying of a future, such as CRUDEOIL.")
@@ -40,13 +30,6 @@ class Instrument(models.Model):
     tick_size = models.DecimalField(max_digits=10, decimal_places=4, default=Decimal("0.05"))
     contract_multiplier = models.PositiveIntegerField(default=1, help_text="Rupees of P&L per lot and price point.")
     freeze_quantity = models.PositiveIntegerField(null=True, blank=True, help_text="Shares or lots per order.")
-    data_origin = models.CharField(
-        max_length=16,
-        choices=DataOrigin,
-        default=get_feed_origin,
-        editable=False,
-        help_text="Candles of any other origin are refused.",
-    )
 
     class Meta:
         ordering = ["symbol"]
@@ -130,6 +113,7 @@ class CalendarDay(models.Model):
     open_time = models.TimeField(null=True, blank=True, help_text="IST. Leave both times empty for a holiday.")
     close_time = models.TimeField(null=True, blank=True, help_text="IST. 00:00 is the end of the day.")
     description = models.CharField(max_length=100, blank=True)
+    is_locked = models.BooleanField(default=False, help_text="Set by an edit here. The daily sync skips locked rows.")
 
     class Meta:
         ordering = ["-date", "exchange"]

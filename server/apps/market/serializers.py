@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from apps.common.choices import get_enum_choices
 from apps.market.models import MAX_SYMBOL_LENGTH, Instrument
+from apps.market.quotes import QuoteState
 from engine.markets import Exchange
 
 
@@ -26,6 +27,14 @@ class InstrumentSerializer(serializers.ModelSerializer):
             "contract_multiplier",
         ]
         read_only_fields = fields
+
+
+class QuoteSerializer(serializers.Serializer):
+    symbol = serializers.CharField()
+    last_price = serializers.FloatField()
+    previous_close = serializers.FloatField(allow_null=True)
+    timestamp = serializers.FloatField(help_text="The time of the price, in Unix seconds.")
+    state = serializers.ChoiceField(choices=get_enum_choices(QuoteState))
 
 
 class SymbolField(serializers.CharField):

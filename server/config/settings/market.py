@@ -1,7 +1,6 @@
-from config.settings.environment import env
+from celery.schedules import crontab
 
-# The origin of the prices that the market data source supplies: "exchange" or "simulated".
-MARKET_DATA_ORIGIN = env.str("MARKET_DATA_ORIGIN", default="exchange")
+from config.settings.environment import env
 
 # During a session, quotes are stale once the feed has been silent for this long.
 FEED_STALE_AFTER_SECONDS = env.int("FEED_STALE_AFTER_SECONDS", default=15)
@@ -12,4 +11,7 @@ CASH_SETTLED_ROLL_DAY_COUNT = env.int("CASH_SETTLED_ROLL_DAY_COUNT", default=1)
 # Currency futures are also cash-settled. Every other root is treated as physically delivered.
 CASH_SETTLED_COMMODITY_ROOTS = ["CRUDEOIL", "CRUDEOILM", "NATGASMINI", "NATURALGAS"]
 
-MARKET_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+MARKET_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    # Hourly, so that a run that was missed after midnight is made up before the open.
+    "pack-closed-days": {"task": "apps.market.candles.tasks.pack_closed_days", "schedule": crontab(minute=10)},
+}

@@ -1,0 +1,15 @@
+from typing import Any
+
+from django.db.models.signals import post_delete, post_save
+from django.dispatch import receiver
+from django.utils import timezone
+
+from apps.market.candles.tasks import rebuild_session_candles
+from apps.market.models import CalendarDay
+
+
+@receiver([post_save, post_delete], sender=CalendarDay)
+def queue_candle_rebuild(instance: CalendarDay, **_: Any) -> None:
+    """Anchor a past day's derived candles at its new open. Today's are resampled on every read."""
+    if instance.date < timezone.localdate():
+        rebuild_session_candles.delay_on_commit(instance.exchange, instance.date.isoformat())
