@@ -7,4 +7,4 @@ class NoCurrentContractError(ApplicationError):
 
 
 class CandleDataError(ValueError):
-    """Candles were refused, and none of them was stored. The message is for an operator."""
+    """Candles or a data file were refused, and nothing of them was stored. The message is for an operator."""

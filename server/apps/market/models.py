@@ -10,6 +10,7 @@ from engine.markets import EXCHANGE_BY_SEGMENT, Broker, Exchange, Segment
 from engine.timeframes import Timeframe
 
 MAX_SYMBOL_LENGTH = 40
+SYMBOL_PATTERN = rf"[A-Z0-9&._-]{{1,{MAX_SYMBOL_LENGTH}}}"
 
 
 class Instrument(models.Model):

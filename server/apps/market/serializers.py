@@ -5,7 +5,8 @@ from rest_framework import serializers
 from apps.common.choices import get_enum_choices
 from apps.market.models import MAX_SYMBOL_LENGTH, Instrument
 from apps.market.quotes import QuoteState
-from engine.markets import Exchange
+from apps.market.selectors import GroupKind
+from engine.markets import Exchange, Segment
 
 
 class InstrumentSerializer(serializers.ModelSerializer):
@@ -27,6 +28,20 @@ class InstrumentSerializer(serializers.ModelSerializer):
             "contract_multiplier",
         ]
         read_only_fields = fields
+
+
+class InstrumentSearchSerializer(serializers.Serializer):
+    search = serializers.CharField(max_length=60, allow_blank=True, default="")
+    segment = serializers.ChoiceField(choices=get_enum_choices(Segment), required=False)
+
+
+class GroupNameSerializer(serializers.Serializer):
+    kind = serializers.ChoiceField(choices=get_enum_choices(GroupKind))
+    name = serializers.CharField(max_length=100)
+
+
+class InstrumentGroupSerializer(GroupNameSerializer):
+    member_count = serializers.IntegerField()
 
 
 class QuoteSerializer(serializers.Serializer):

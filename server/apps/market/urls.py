@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.market import views
+
+urlpatterns = [
+    path("instruments", views.InstrumentSearchView.as_view()),
+    path("instrument-groups", views.InstrumentGroupListView.as_view()),
+    path("instrument-groups/members", views.GroupMemberListView.as_view()),
+]

@@ -10,6 +10,7 @@ import pandas as pd
 from apps.market.errors import CandleDataError
 from apps.market.importing.tables import find_empty_rows, read_table, refuse_invalid_cells
 from apps.market.importing.timestamps import parse_timestamps
+from apps.market.models import SYMBOL_PATTERN
 from engine.arrays import BoolArray
 from engine.calendar import TradingCalendar
 from engine.candles import Candle, Candles
@@ -18,7 +19,7 @@ from engine.markets import Exchange
 from engine.sessions import index_sessions
 from engine.timeframes import Timeframe
 
-FILE_NAME_PATTERN = re.compile(r"(?P<symbol>[A-Z0-9&._-]{1,40})_(?P<timeframe>1m|1D)\.csv(\.gz)?", re.IGNORECASE)
+FILE_NAME_PATTERN = re.compile(rf"(?P<symbol>{SYMBOL_PATTERN})_(?P<timeframe>1m|1D)\.csv(\.gz)?", re.IGNORECASE)
 PRICE_COLUMNS = ["open", "high", "low", "close"]
 MISSING_VALUES = ["", "-", "na", "n/a", "nan", "null", "none"]
 THOUSANDS_PATTERN = r"\d{1,3}(?:,\d{2,3})*,\d{3}(?:\.\d+)?"
