@@ -54,6 +54,8 @@ class InstrumentReference:
     trading_symbol: str
     # Kite's instrument token or Upstox's instrument key.
     token: str
+    # Present only on holdings.
+    isin: str = field(default="", compare=False)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -119,7 +121,6 @@ class BrokerPosition:
 class BrokerHolding:
     # The exchange can be BSE for a share that also trades on NSE.
     instrument: InstrumentReference
-    isin: str
     # Shares owned after today's sales, including unsettled, pledged and margin-funded shares.
     quantity: int
     # The part of `quantity` that is neither pledged nor margin-funded. Open sell orders do not reduce it.

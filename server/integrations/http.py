@@ -42,6 +42,13 @@ def send_request(
         raise TemporaryError(str(error)) from error
 
 
+def download_text(http_client: httpx.Client, request: httpx.Request) -> str:
+    try:
+        return http_client.send(request).raise_for_status().text
+    except httpx.HTTPError as error:
+        raise TemporaryError(f"{request.method} {request.url.path} failed: {error}") from error
+
+
 def _send(http_client: httpx.Client, request: httpx.Request) -> httpx.Response:
     try:
         return http_client.send(request)

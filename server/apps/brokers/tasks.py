@@ -1,7 +1,9 @@
 from celery import shared_task
 from django.utils import timezone
 
+from apps.brokers.instruments import sync_kite_mappings
 from apps.brokers.models import BrokerLink, LoginAttempt
+from integrations.errors import TemporaryError
 
 
 @shared_task
@@ -10,3 +12,8 @@ def delete_expired_credentials() -> None:
     LoginAttempt.objects.filter(expires_at__lte=now).delete()
     expired_links = BrokerLink.objects.filter(token_expires_at__lte=now).exclude(encrypted_access_token="")
     expired_links.update(encrypted_access_token="")
+
+
+@shared_task(autoretry_for=(TemporaryError,), max_retries=12, retry_backoff=True)
+def sync_kite_instruments() -> None:
+    sync_kite_mappings()

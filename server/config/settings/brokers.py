@@ -32,4 +32,8 @@ BROKERS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
         "task": "apps.brokers.tasks.delete_expired_credentials",
         "schedule": crontab(minute="1,31"),
     },
+    "sync-kite-instruments": {
+        "task": "apps.brokers.tasks.sync_kite_instruments",
+        "schedule": crontab(hour=8, minute=35),
+    },
 }

@@ -35,7 +35,10 @@ def parse_holdings(rows: list[JsonObject]) -> list[BrokerHolding]:
 
 def parse_reference(row: JsonObject) -> InstrumentReference:
     return InstrumentReference(
-        exchange=row["exchange"], trading_symbol=row["tradingsymbol"], token=str(row["instrument_token"])
+        exchange=row["exchange"],
+        trading_symbol=row["tradingsymbol"],
+        token=str(row["instrument_token"]),
+        isin=row.get("isin") or "",
     )
 
 
@@ -45,14 +48,15 @@ def _parse_margins(margins: JsonObject) -> Funds:
 
 
 def _parse_holding(row: JsonObject) -> BrokerHolding:
-    sellable_quantity = row["quantity"] + row["t1_quantity"]
+    # Kite does not document whether a sale reduces `quantity` on the same day. The minimum is right in both cases.
+    settled_quantity = min(row["quantity"], row["opening_quantity"] - row["used_quantity"])
+    sellable_quantity = max(settled_quantity + row["t1_quantity"], 0)
     paid_quantity = sellable_quantity + row["collateral_quantity"]
     funded = row.get("mtf") or {"quantity": 0, "average_price": 0}
     quantity = paid_quantity + funded["quantity"]
     cost = paid_quantity * row["average_price"] + funded["quantity"] * funded["average_price"]
     return BrokerHolding(
         instrument=parse_reference(row),
-        isin=row["isin"],
         quantity=quantity,
         sellable_quantity=sellable_quantity,
         average_price=parse_decimal(cost / quantity if quantity else row["average_price"]),

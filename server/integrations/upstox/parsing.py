@@ -49,7 +49,6 @@ def _parse_holding(row: JsonObject, sold_quantity: int) -> BrokerHolding:
     unpledged_quantity = max(quantity - (row.get("collateral_quantity") or 0), 0)
     return BrokerHolding(
         instrument=_parse_reference(row),
-        isin=row["isin"],
         quantity=quantity,
         sellable_quantity=0 if row.get("product") == "MTF" else unpledged_quantity,
         average_price=parse_decimal(row["average_price"]),
@@ -60,5 +59,8 @@ def _parse_holding(row: JsonObject, sold_quantity: int) -> BrokerHolding:
 
 def _parse_reference(row: JsonObject) -> InstrumentReference:
     return InstrumentReference(
-        exchange=row["exchange"], trading_symbol=row["trading_symbol"], token=row["instrument_token"]
+        exchange=row["exchange"],
+        trading_symbol=row["trading_symbol"],
+        token=row["instrument_token"],
+        isin=row.get("isin") or "",
     )
