@@ -1,8 +1,10 @@
-slug: first-steps
-name: First steps
-description: One rule each. The easiest way to see how a strategy and its backtest work.
+category:
+  id: first-steps
+  name: First steps
+  description: One rule each. The easiest way to see how a strategy and its backtest work.
+
 templates:
-  - slug: ema-crossover
+  - id: ema-crossover
     name: EMA crossover
     summary: Buys when the fast average rises through the slow one.
     how_it_works: >-
@@ -11,20 +13,20 @@ templates:
       square-off.
     when_it_fails: >-
       In a sideways market the two averages cross again and again. Each crossing is a small loss plus charges.
-    rules:
-      mode: basic
-      timeframe: 15m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: ema, params: { period: 9 } }
-            comparator: crosses_above
-            right: { key: ema, params: { period: 21 } }
-      stop_loss_pct: 0.8
-      target_pct: 1.6
+    mode: basic
+    timeframe: 15m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: ema, params: { period: 9 } }
+          comparator: crosses_above
+          right: { key: ema, params: { period: 21 } }
+    stop_loss_pct: 0.8
+    target_pct: 1.6
+    quantity: 10
 
-  - slug: rsi-recovery
+  - id: rsi-recovery
     name: RSI recovery
     summary: Buys as a heavily sold stock starts to recover.
     how_it_works: >-
@@ -32,20 +34,20 @@ templates:
       that the selling has paused, and holds for a bounce over the next days.
     when_it_fails: >-
       A stock that falls on bad news can pause and then keep falling. A low RSI does not mean that it is cheap.
-    rules:
-      mode: basic
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: rsi, params: { period: 14 } }
-            comparator: crosses_above
-            right: 30
-      stop_loss_pct: 4
-      target_pct: 6
+    mode: basic
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: rsi, params: { period: 14 } }
+          comparator: crosses_above
+          right: 30
+    stop_loss_pct: 4
+    target_pct: 6
+    quantity: 10
 
-  - slug: above-50-day-average
+  - id: above-50-day-average
     name: Back above the 50-day average
     summary: Buys when the price closes above its 50-day average again.
     how_it_works: >-
@@ -54,20 +56,20 @@ templates:
     when_it_fails: >-
       When the price hovers around the average, it gives many signals that lead nowhere. A gap down overnight can
       exit you well below the stop-loss.
-    rules:
-      mode: basic
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: close }
-            comparator: crosses_above
-            right: { key: sma, params: { period: 50 } }
-      stop_loss_pct: 4
-      target_pct: 8
+    mode: basic
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: close }
+          comparator: crosses_above
+          right: { key: sma, params: { period: 50 } }
+    stop_loss_pct: 4
+    target_pct: 8
+    quantity: 10
 
-  - slug: supertrend-flip
+  - id: supertrend-flip
     name: Supertrend flip
     summary: Buys when the Supertrend line turns from falling to rising.
     how_it_works: >-
@@ -76,20 +78,20 @@ templates:
     when_it_fails: >-
       The flip comes after the price has already moved. On a day that swings both ways, you buy near the top of each
       swing.
-    rules:
-      mode: basic
-      timeframe: 15m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: close }
-            comparator: crosses_above
-            right: { key: supertrend, params: { period: 10, factor: 3 } }
-      stop_loss_pct: 1
-      target_pct: 2
+    mode: basic
+    timeframe: 15m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: close }
+          comparator: crosses_above
+          right: { key: supertrend, params: { period: 10, factor: 3 } }
+    stop_loss_pct: 1
+    target_pct: 2
+    quantity: 10
 
-  - slug: macd-crossover
+  - id: macd-crossover
     name: MACD crossover
     summary: Buys when MACD rises through its signal line.
     how_it_works: >-
@@ -98,15 +100,15 @@ templates:
     when_it_fails: >-
       It also fires on every small bounce within a long fall, and in quiet weeks the two lines cross without any real
       move.
-    rules:
-      mode: basic
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: macd, output: macd }
-            comparator: crosses_above
-            right: { key: macd, output: signal }
-      stop_loss_pct: 3
-      target_pct: 6
+    mode: basic
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: macd, output: macd }
+          comparator: crosses_above
+          right: { key: macd, output: signal }
+    stop_loss_pct: 3
+    target_pct: 6
+    quantity: 10

@@ -1,8 +1,10 @@
-slug: breakouts
-name: Breakouts
-description: Buy as the price leaves a range where it has been stuck.
+category:
+  id: breakouts
+  name: Breakouts
+  description: Buy as the price leaves a range where it has been stuck.
+
 templates:
-  - slug: twenty-day-high
+  - id: twenty-day-high
     name: 20-day high breakout
     summary: Buys a close above the last month's highest price.
     how_it_works: >-
@@ -11,28 +13,27 @@ templates:
     when_it_fails: >-
       Most breakouts fall back into their range. The method depends on a few long moves, and a year can pass without
       one.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: close }
-            comparator: crosses_above
-            right: { key: highest, params: { period: 20 }, offset: 1 }
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: close }
-            comparator: '<'
-            right: { key: lowest, params: { period: 10 }, offset: 1 }
-      stop_loss_pct: 5
-      target_pct: 20
-      sizing: risk_pct
-      sizing_value: 1
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: close }
+          comparator: crosses_above
+          right: { key: highest, params: { period: 20 }, offset: 1 }
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: close }
+          comparator: '<'
+          right: { key: lowest, params: { period: 10 }, offset: 1 }
+    stop_loss_pct: 5
+    target_pct: 20
+    sizing: risk_pct
+    sizing_value: 1
 
-  - slug: fifty-two-week-high
+  - id: fifty-two-week-high
     name: 52-week high with a trailing stop
     summary: Buys a new yearly high and follows it with a rising stop.
     how_it_works: >-
@@ -41,23 +42,22 @@ templates:
     when_it_fails: >-
       You always buy at the year's highest price. Near the end of a bull market, many stocks make one last high and
       fall together.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: close }
-            comparator: crosses_above
-            right: { key: highest, params: { period: 250 }, offset: 1 }
-      stop_loss_pct: 8
-      target_pct: 40
-      trailing_stop_pct: 8
-      sizing: capital_pct
-      sizing_value: 25
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: close }
+          comparator: crosses_above
+          right: { key: highest, params: { period: 250 }, offset: 1 }
+    stop_loss_pct: 8
+    target_pct: 40
+    trailing_stop_pct: 8
+    sizing: capital_pct
+    sizing_value: 25
 
-  - slug: volume-breakout
+  - id: volume-breakout
     name: Breakout on double volume
     summary: Buys a new short-term high only when volume is twice its average.
     how_it_works: >-
@@ -66,24 +66,24 @@ templates:
     when_it_fails: >-
       A burst of volume can be the last buyers rushing in while large holders sell to them. Volume is also high at
       every open, breakout or not.
-    rules:
-      mode: advanced
-      timeframe: 15m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: close }
-            comparator: '>'
-            right: { key: highest, params: { period: 20 }, offset: 1 }
-          - left: { key: volume }
-            comparator: '>'
-            right: { key: sma, params: { period: 20 }, source: { key: volume }, scale_factor: 2 }
-      stop_loss_pct: 1
-      target_pct: 2
-      max_trades_per_day: 1
+    mode: advanced
+    timeframe: 15m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: close }
+          comparator: '>'
+          right: { key: highest, params: { period: 20 }, offset: 1 }
+        - left: { key: volume }
+          comparator: '>'
+          right: { key: sma, params: { period: 20 }, source: { key: volume }, scale_factor: 2 }
+    stop_loss_pct: 1
+    target_pct: 2
+    max_trades_per_day: 1
+    quantity: 10
 
-  - slug: nr7-breakout
+  - id: nr7-breakout
     name: NR7 breakout
     summary: Buys when the price breaks out after its quietest day in seven.
     how_it_works: >-
@@ -92,23 +92,23 @@ templates:
     when_it_fails: >-
       A narrow day hints that a move may come, not which way. The first break often reverses, and a day can be narrow
       only because of a holiday.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: candle_range, offset: 1 }
-            comparator: '<='
-            right: { key: lowest, params: { period: 7 }, source: { key: candle_range }, offset: 1 }
-          - left: { key: close }
-            comparator: '>'
-            right: { key: high, offset: 1 }
-      stop_loss_pct: 2.5
-      target_pct: 5
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: candle_range, offset: 1 }
+          comparator: '<='
+          right: { key: lowest, params: { period: 7 }, source: { key: candle_range }, offset: 1 }
+        - left: { key: close }
+          comparator: '>'
+          right: { key: high, offset: 1 }
+    stop_loss_pct: 2.5
+    target_pct: 5
+    quantity: 10
 
-  - slug: bollinger-squeeze
+  - id: bollinger-squeeze
     name: Bollinger squeeze
     summary: Buys the first push upwards after a very quiet stretch.
     how_it_works: >-
@@ -117,24 +117,24 @@ templates:
     when_it_fails: >-
       The price often pokes out on one side and then runs the other way. Around lunchtime, stocks are quiet only because
       few people are trading.
-    rules:
-      mode: advanced
-      timeframe: 15m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: bollinger, output: upper, offset: 1 }
-            comparator: '<'
-            right: { key: keltner, output: upper, offset: 1 }
-          - left: { key: close }
-            comparator: crosses_above
-            right: { key: bollinger, output: upper }
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: close }
-            comparator: crosses_below
-            right: { key: bollinger, output: middle }
-      stop_loss_pct: 0.8
-      target_pct: 2
+    mode: advanced
+    timeframe: 15m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: bollinger, output: upper, offset: 1 }
+          comparator: '<'
+          right: { key: keltner, output: upper, offset: 1 }
+        - left: { key: close }
+          comparator: crosses_above
+          right: { key: bollinger, output: upper }
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: close }
+          comparator: crosses_below
+          right: { key: bollinger, output: middle }
+    stop_loss_pct: 0.8
+    target_pct: 2
+    quantity: 10

@@ -1,8 +1,10 @@
-slug: momentum
-name: Momentum
-description: Buy what is speeding up, and leave when it slows down.
+category:
+  id: momentum
+  name: Momentum
+  description: Buy what is speeding up, and leave when it slows down.
+
 templates:
-  - slug: rsi-crosses-its-average
+  - id: rsi-crosses-its-average
     name: RSI crosses its own average
     summary: Buys when a firm RSI turns up through its average.
     how_it_works: >-
@@ -11,29 +13,29 @@ templates:
     when_it_fails: >-
       RSI is jumpy and crosses its average often. Without a trend, the moves that follow are too small to pay the
       charges.
-    rules:
-      mode: advanced
-      timeframe: 30m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: rsi, params: { period: 14 } }
-            comparator: crosses_above
-            right: { key: sma, params: { period: 9 }, source: { key: rsi, params: { period: 14 } } }
-          - left: { key: rsi, params: { period: 14 } }
-            comparator: '>'
-            right: 50
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: rsi, params: { period: 14 } }
-            comparator: '<'
-            right: 45
-      stop_loss_pct: 1
-      target_pct: 2
+    mode: advanced
+    timeframe: 30m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: rsi, params: { period: 14 } }
+          comparator: crosses_above
+          right: { key: sma, params: { period: 9 }, source: { key: rsi, params: { period: 14 } } }
+        - left: { key: rsi, params: { period: 14 } }
+          comparator: '>'
+          right: 50
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: rsi, params: { period: 14 } }
+          comparator: '<'
+          right: 45
+    stop_loss_pct: 1
+    target_pct: 2
+    quantity: 10
 
-  - slug: daily-rsi-filter
+  - id: daily-rsi-filter
     name: Intraday crossover in a strong stock
     summary: Takes 5-minute crossovers only when the daily RSI is above 55.
     how_it_works: >-
@@ -41,24 +43,24 @@ templates:
       the last completed day's RSI is above 55.
     when_it_fails: >-
       The daily reading is yesterday's. On the day that a strong stock turns down, the filter still allows every buy.
-    rules:
-      mode: advanced
-      timeframe: 5m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: ema, params: { period: 9 } }
-            comparator: crosses_above
-            right: { key: ema, params: { period: 21 } }
-          - left: { key: rsi, params: { period: 14 }, timeframe: 1D }
-            comparator: '>'
-            right: 55
-      stop_loss_pct: 0.6
-      target_pct: 1.2
-      max_trades_per_day: 2
+    mode: advanced
+    timeframe: 5m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: ema, params: { period: 9 } }
+          comparator: crosses_above
+          right: { key: ema, params: { period: 21 } }
+        - left: { key: rsi, params: { period: 14 }, timeframe: 1D }
+          comparator: '>'
+          right: 55
+    stop_loss_pct: 0.6
+    target_pct: 1.2
+    max_trades_per_day: 2
+    quantity: 10
 
-  - slug: two-triggers-one-trend
+  - id: two-triggers-one-trend
     name: Two triggers, one trend
     summary: Buys on either a MACD or an RSI signal, but only in a long-term rise.
     how_it_works: >-
@@ -67,29 +69,29 @@ templates:
     when_it_fails: >-
       Two triggers give more false starts than one. After a top, the price stays above its 200-day average for weeks
       while it falls.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - logic: OR
-            conditions:
-              - left: { key: macd, output: macd }
-                comparator: crosses_above
-                right: { key: macd, output: signal }
-              - left: { key: rsi, params: { period: 14 } }
-                comparator: crosses_above
-                right: 60
-          - left: { key: close }
-            comparator: '>'
-            right: { key: sma, params: { period: 200 } }
-      stop_loss_pct: 5
-      target_pct: 15
-      trailing_stop_pct: 6
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - logic: OR
+          conditions:
+            - left: { key: macd, output: macd }
+              comparator: crosses_above
+              right: { key: macd, output: signal }
+            - left: { key: rsi, params: { period: 14 } }
+              comparator: crosses_above
+              right: 60
+        - left: { key: close }
+          comparator: '>'
+          right: { key: sma, params: { period: 200 } }
+    stop_loss_pct: 5
+    target_pct: 15
+    trailing_stop_pct: 6
+    quantity: 10
 
-  - slug: cci-surge
+  - id: cci-surge
     name: CCI surge
     summary: Buys when the price pulls well above its recent average.
     how_it_works: >-
@@ -97,26 +99,26 @@ templates:
       the push and holds until CCI falls under zero.
     when_it_fails: >-
       In a range, a reading above 100 marks the top of the range, the worst place to buy.
-    rules:
-      mode: advanced
-      timeframe: 1h
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: cci, params: { period: 20 } }
-            comparator: crosses_above
-            right: 100
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: cci, params: { period: 20 } }
-            comparator: '<'
-            right: 0
-      stop_loss_pct: 2
-      target_pct: 4
+    mode: advanced
+    timeframe: 1h
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: cci, params: { period: 20 } }
+          comparator: crosses_above
+          right: 100
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: cci, params: { period: 20 } }
+          comparator: '<'
+          right: 0
+    stop_loss_pct: 2
+    target_pct: 4
+    quantity: 10
 
-  - slug: aroon-fresh-highs
+  - id: aroon-fresh-highs
     name: Aroon fresh highs
     summary: Buys when new highs become more recent than new lows.
     how_it_works: >-
@@ -125,21 +127,21 @@ templates:
     when_it_fails: >-
       Aroon counts days and ignores size. A high that beats the last one by a few paise gives the same signal as a
       real rally.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: aroon, params: { period: 25 }, output: up }
-            comparator: crosses_above
-            right: { key: aroon, params: { period: 25 }, output: down }
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: aroon, params: { period: 25 }, output: up }
-            comparator: crosses_below
-            right: { key: aroon, params: { period: 25 }, output: down }
-      stop_loss_pct: 5
-      target_pct: 12
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: aroon, params: { period: 25 }, output: up }
+          comparator: crosses_above
+          right: { key: aroon, params: { period: 25 }, output: down }
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: aroon, params: { period: 25 }, output: up }
+          comparator: crosses_below
+          right: { key: aroon, params: { period: 25 }, output: down }
+    stop_loss_pct: 5
+    target_pct: 12
+    quantity: 10

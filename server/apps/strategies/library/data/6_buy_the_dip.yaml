@@ -1,8 +1,10 @@
-slug: buy-the-dip
-name: Buy the dip
-description: Buy after a quick fall and sell on the bounce. Gains are small, so one large loss can undo many.
+category:
+  id: buy-the-dip
+  name: Buy the dip
+  description: Buy after a quick fall and sell on the bounce. Gains are small, so one large loss can undo many.
+
 templates:
-  - slug: two-day-rsi-pullback
+  - id: two-day-rsi-pullback
     name: Two-day RSI pullback
     summary: Buys a sharp two-day drop in a stock that is in a long-term rise.
     how_it_works: >-
@@ -10,31 +12,30 @@ templates:
       sells as soon as the price closes above its 5-day average.
     when_it_fails: >-
       Every crash begins as a small dip in a rising stock. The stop is wide, so one such trade costs several gains.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: rsi, params: { period: 2 } }
-            comparator: '<'
-            right: 10
-          - left: { key: close }
-            comparator: '>'
-            right: { key: sma, params: { period: 200 } }
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: close }
-            comparator: '>'
-            right: { key: sma, params: { period: 5 } }
-      stop_loss_pct: 6
-      target_pct: 8
-      sizing: capital_pct
-      sizing_value: 30
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: rsi, params: { period: 2 } }
+          comparator: '<'
+          right: 10
+        - left: { key: close }
+          comparator: '>'
+          right: { key: sma, params: { period: 200 } }
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: close }
+          comparator: '>'
+          right: { key: sma, params: { period: 5 } }
+    stop_loss_pct: 6
+    target_pct: 8
+    sizing: capital_pct
+    sizing_value: 30
 
-  - slug: bollinger-bounce
+  - id: bollinger-bounce
     name: Bollinger bounce
     summary: Buys when the price comes back inside the lower band.
     how_it_works: >-
@@ -42,27 +43,27 @@ templates:
       a close back inside, and sells at the middle band.
     when_it_fails: >-
       In a strong fall the price slides down along the lower band, and the middle band comes down to meet it at a loss.
-    rules:
-      mode: advanced
-      timeframe: 15m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: close }
-            comparator: crosses_above
-            right: { key: bollinger, output: lower }
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: close }
-            comparator: '>='
-            right: { key: bollinger, output: middle }
-      stop_loss_pct: 0.8
-      target_pct: 1.5
-      max_trades_per_day: 2
+    mode: advanced
+    timeframe: 15m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: close }
+          comparator: crosses_above
+          right: { key: bollinger, output: lower }
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: close }
+          comparator: '>='
+          right: { key: bollinger, output: middle }
+    stop_loss_pct: 0.8
+    target_pct: 1.5
+    max_trades_per_day: 2
+    quantity: 10
 
-  - slug: stochastic-turn
+  - id: stochastic-turn
     name: Stochastic turn
     summary: Buys the first upturn near the bottom of the recent range.
     how_it_works: >-
@@ -71,29 +72,29 @@ templates:
     when_it_fails: >-
       In a falling market the range itself keeps moving down. The Stochastic can stay under 20 for days and turn up
       many times.
-    rules:
-      mode: advanced
-      timeframe: 1h
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: stochastic, output: k }
-            comparator: crosses_above
-            right: { key: stochastic, output: d }
-          - left: { key: stochastic, output: d }
-            comparator: '<'
-            right: 20
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: stochastic, output: k }
-            comparator: '>'
-            right: 80
-      stop_loss_pct: 2
-      target_pct: 4
+    mode: advanced
+    timeframe: 1h
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: stochastic, output: k }
+          comparator: crosses_above
+          right: { key: stochastic, output: d }
+        - left: { key: stochastic, output: d }
+          comparator: '<'
+          right: 20
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: stochastic, output: k }
+          comparator: '>'
+          right: 80
+    stop_loss_pct: 2
+    target_pct: 4
+    quantity: 10
 
-  - slug: pullback-to-20-day-ema
+  - id: pullback-to-20-day-ema
     name: Pullback to the 20-day EMA
     summary: Buys when a rising stock touches its average and holds.
     how_it_works: >-
@@ -102,28 +103,27 @@ templates:
     when_it_fails: >-
       The last pullback of a trend looks just like the earlier ones. When the average is flat, the price touches it
       almost every day.
-    rules:
-      mode: advanced
-      timeframe: 1D
-      holding_mode: overnight
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: ema, params: { period: 20 } }
-            comparator: '>'
-            right: { key: ema, params: { period: 50 } }
-          - left: { key: low }
-            comparator: '<='
-            right: { key: ema, params: { period: 20 } }
-          - left: { key: close }
-            comparator: '>'
-            right: { key: ema, params: { period: 20 } }
-      stop_loss_pct: 3
-      target_pct: 6
-      sizing: risk_pct
-      sizing_value: 1
+    mode: advanced
+    timeframe: 1D
+    holding_mode: overnight
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: ema, params: { period: 20 } }
+          comparator: '>'
+          right: { key: ema, params: { period: 50 } }
+        - left: { key: low }
+          comparator: '<='
+          right: { key: ema, params: { period: 20 } }
+        - left: { key: close }
+          comparator: '>'
+          right: { key: ema, params: { period: 20 } }
+    stop_loss_pct: 3
+    target_pct: 6
+    sizing: risk_pct
+    sizing_value: 1
 
-  - slug: money-flow-recovery
+  - id: money-flow-recovery
     name: Money flow recovery
     summary: Buys when heavy selling on high volume begins to ease.
     how_it_works: >-
@@ -131,21 +131,21 @@ templates:
       leaving fast. This buys as it climbs back above 20, and sells once it passes 60.
     when_it_fails: >-
       A large holder can sell for days, pausing in between. One block deal can also distort the index for many candles.
-    rules:
-      mode: advanced
-      timeframe: 15m
-      holding_mode: intraday
-      entry:
-        logic: AND
-        conditions:
-          - left: { key: mfi, params: { period: 14 } }
-            comparator: crosses_above
-            right: 20
-      exit:
-        logic: OR
-        conditions:
-          - left: { key: mfi, params: { period: 14 } }
-            comparator: '>'
-            right: 60
-      stop_loss_pct: 1
-      target_pct: 1.5
+    mode: advanced
+    timeframe: 15m
+    holding_mode: intraday
+    entry:
+      logic: AND
+      conditions:
+        - left: { key: mfi, params: { period: 14 } }
+          comparator: crosses_above
+          right: 20
+    exit:
+      logic: OR
+      conditions:
+        - left: { key: mfi, params: { period: 14 } }
+          comparator: '>'
+          right: 60
+    stop_loss_pct: 1
+    target_pct: 1.5
+    quantity: 10

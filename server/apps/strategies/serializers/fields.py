@@ -1,0 +1,45 @@
+"""Fields whose error messages name the setting and its limits, in the Builder's words."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from apps.market.serializers import SymbolListField
+from apps.strategies.models import MAX_INSTRUMENT_COUNT
+
+MIN_PCT = 0.1
+TIME_FORMAT = "%H:%M"
+
+
+def build_number_messages(message: str) -> dict[str, Any]:
+    """Return `error_messages` that give `message` for every way in which a number can be invalid."""
+    codes = ["required", "null", "invalid", "min_value", "max_value", "max_string_length", "overflow"]
+    return dict.fromkeys(codes, message)
+
+
+class PercentField(serializers.FloatField):
+    def __init__(self, name: str, max_value: float, **kwargs: Any) -> None:
+        messages = build_number_messages(f"{name} must be from {MIN_PCT}% to {max_value}%.")
+        super().__init__(min_value=MIN_PCT, max_value=max_value, error_messages=messages, **kwargs)
+
+
+class CountField(serializers.IntegerField):
+    def __init__(self, name: str, max_value: int, **kwargs: Any) -> None:
+        messages = build_number_messages(f"{name} must be a whole number from 1 to {max_value}.")
+        super().__init__(min_value=1, max_value=max_value, error_messages=messages, **kwargs)
+
+
+class OptionalTimeField(serializers.TimeField):
+    """An IST time of day as "HH:MM", or null."""
+
+    default_error_messages = {"invalid": "Enter a time such as 09:30."}
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(format=TIME_FORMAT, input_formats=[TIME_FORMAT], allow_null=True, **kwargs)
+
+
+class StrategyInstrumentsField(SymbolListField):
+    default_error_messages = {"max_length": "A strategy can hold at most {max_length} instruments."}
+
+    def __init__(self) -> None:
+        super().__init__(max_length=MAX_INSTRUMENT_COUNT)
