@@ -1,0 +1,10 @@
+export const VALUE_AXIS_WIDTH_PX = 68;
+export const TIME_AXIS_HEIGHT_PX = 26;
+export const INDICATOR_PANE_HEIGHT_PX = 96;
+export const LEGEND_ROW_HEIGHT_PX = 18;
+export const AXIS_TAG_HEIGHT_PX = 18;
+export const CROSSHAIR_TIME_TAG_WIDTH_PX = 112;
+export const MIN_VALUE_LABEL_SPACING_PX = 28;
+export const MIN_TIME_LABEL_SPACING_PX = 70;
+export const CANDLE_BODY_RATIO = 0.7;
+export const VOLUME_HEIGHT_RATIO = 0.15;
