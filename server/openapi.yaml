@@ -5,11 +5,11 @@ info:
 paths:
   /auth/email/request:
     post:
-      operationId: email_request_create
+      operationId: auth_email_request_create
       description: Email a one-time code. The response does not reveal whether the
         address has an account.
       tags:
-      - email
+      - auth
       requestBody:
         content:
           application/json:
@@ -27,10 +27,10 @@ paths:
           $ref: '#/components/responses/Error'
   /auth/email/verify:
     post:
-      operationId: email_verify_create
+      operationId: auth_email_verify_create
       description: Sign in with an emailed code.
       tags:
-      - email
+      - auth
       requestBody:
         content:
           application/json:
@@ -52,10 +52,10 @@ paths:
           $ref: '#/components/responses/Error'
   /auth/refresh:
     post:
-      operationId: refresh_create
+      operationId: auth_refresh_create
       description: Exchange the refresh token for new access and refresh tokens.
       tags:
-      - refresh
+      - auth
       requestBody:
         content:
           application/json:
@@ -77,10 +77,10 @@ paths:
           $ref: '#/components/responses/Error'
   /auth/sign-out:
     post:
-      operationId: sign_out_create
+      operationId: auth_sign_out_create
       description: Revoke the session's tokens and close its WebSocket.
       tags:
-      - sign-out
+      - auth
       requestBody:
         content:
           application/json:
@@ -92,6 +92,386 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /conditions/describe:
+    post:
+      operationId: conditions_describe_create
+      tags:
+      - conditions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DraftConditionRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ConditionDescription'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /indicators:
+    get:
+      operationId: indicators_retrieve
+      tags:
+      - indicators
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IndicatorCatalogue'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /instrument-groups:
+    get:
+      operationId: instrument_groups_list
+      tags:
+      - instrument-groups
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/InstrumentGroup'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /instrument-groups/members:
+    get:
+      operationId: instrument_groups_members_list
+      parameters:
+      - in: query
+        name: kind
+        schema:
+          enum:
+          - index
+          - sector
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - instrument-groups
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Instrument'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /instruments:
+    get:
+      operationId: instruments_list
+      parameters:
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 60
+      - in: query
+        name: segment
+        schema:
+          enum:
+          - equity
+          - currency_fut
+          - commodity_fut
+          type: string
+          minLength: 1
+      tags:
+      - instruments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Instrument'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /library:
+    get:
+      operationId: library_list
+      tags:
+      - library
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TemplateCategory'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /library/{template_id}:
+    get:
+      operationId: library_retrieve
+      parameters:
+      - in: path
+        name: template_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - library
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StrategyTemplate'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /library/{template_id}/use:
+    post:
+      operationId: library_use_create
+      description: Copy the template to the user's strategies as a draft.
+      parameters:
+      - in: path
+        name: template_id
+        schema:
+          type: string
+        required: true
+      tags:
+      - library
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Strategy'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /strategies:
+    get:
+      operationId: strategies_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - strategies
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStrategyList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: strategies_create
+      tags:
+      - strategies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveStrategyRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Strategy'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /strategies/{strategy_id}:
+    get:
+      operationId: strategies_retrieve
+      parameters:
+      - in: path
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - strategies
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Strategy'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: strategies_update
+      description: Replace the strategy. Its backtests and deployments keep their
+        own copies.
+      parameters:
+      - in: path
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - strategies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveStrategyRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Strategy'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: strategies_destroy
+      parameters:
+      - in: path
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - strategies
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /strategies/{strategy_id}/duplicate:
+    post:
+      operationId: strategies_duplicate_create
+      parameters:
+      - in: path
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - strategies
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Strategy'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /strategies/preview:
+    post:
+      operationId: strategies_preview_create
+      description: Compute quantities at the last prices, and square-off times, for
+        unsaved settings.
+      tags:
+      - strategies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PreviewStrategyRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StrategyPreview'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
         5XX:
@@ -110,14 +490,30 @@ components:
           enum:
           - account_disabled
           - bad_request
+          - broker_account_in_use
+          - broker_account_mismatch
+          - broker_app_not_approved
+          - broker_instrument_unavailable
+          - broker_ip_not_registered
+          - broker_login_failed
+          - broker_not_linked
+          - broker_rejected
+          - broker_segment_disabled
+          - broker_token_expired
+          - broker_unavailable
           - code_expired
           - code_incorrect
           - email_unavailable
+          - holdings_authorisation_required
+          - holdings_authorisation_unavailable
+          - last_sign_in_method
+          - no_current_contract
           - not_authenticated
           - not_found
           - permission_denied
           - plan_expired
           - quota_exceeded
+          - strategy_is_draft
           - throttled
           - validation_error
         message:
@@ -156,6 +552,160 @@ components:
       oneOf:
       - $ref: '#/components/schemas/AuthenticateMessage'
       - $ref: '#/components/schemas/PingMessage'
+    ComparatorOption:
+      type: object
+      properties:
+        label:
+          type: string
+        value:
+          enum:
+          - crosses_above
+          - crosses_below
+          - '>'
+          - <
+          - '>='
+          - <=
+          type: string
+        pattern_label:
+          type: string
+          nullable: true
+          description: The label when a pattern is compared with 0.
+      required:
+      - label
+      - pattern_label
+      - value
+    Condition:
+      type: object
+      description: A comparison of an operand with another operand or a number.
+      properties:
+        left:
+          $ref: '#/components/schemas/Operand'
+        comparator:
+          enum:
+          - crosses_above
+          - crosses_below
+          - '>'
+          - <
+          - '>='
+          - <=
+          type: string
+        right:
+          oneOf:
+          - $ref: '#/components/schemas/Operand'
+          - type: number
+            format: double
+      required:
+      - comparator
+      - left
+      - right
+    ConditionDescription:
+      type: object
+      description: The three parts of a condition's sentence.
+      properties:
+        left:
+          type: string
+        comparator:
+          type: string
+        right:
+          type: string
+          nullable: true
+          description: Null if the sentence has no right side, as for a pattern.
+        error:
+          type: string
+          nullable: true
+          description: Why the condition cannot be saved on this time frame.
+      required:
+      - comparator
+      - error
+      - left
+      - right
+    ConditionGroup:
+      type: object
+      description: Conditions and nested groups joined by `logic`. A group without
+        conditions is never true.
+      properties:
+        logic:
+          enum:
+          - AND
+          - OR
+          type: string
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionGroupItem'
+          maxItems: 20
+      required:
+      - conditions
+      - logic
+    ConditionGroupItem:
+      oneOf:
+      - $ref: '#/components/schemas/Condition'
+      - $ref: '#/components/schemas/NestedConditionGroup'
+    ConditionGroupItemRequest:
+      oneOf:
+      - $ref: '#/components/schemas/ConditionRequest'
+      - $ref: '#/components/schemas/NestedConditionGroupRequest'
+    ConditionGroupRequest:
+      type: object
+      description: Conditions and nested groups joined by `logic`. A group without
+        conditions is never true.
+      properties:
+        logic:
+          enum:
+          - AND
+          - OR
+          type: string
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionGroupItemRequest'
+          maxItems: 20
+      required:
+      - conditions
+      - logic
+    ConditionRequest:
+      type: object
+      description: A comparison of an operand with another operand or a number.
+      properties:
+        left:
+          $ref: '#/components/schemas/OperandRequest'
+        comparator:
+          enum:
+          - crosses_above
+          - crosses_below
+          - '>'
+          - <
+          - '>='
+          - <=
+          type: string
+        right:
+          oneOf:
+          - $ref: '#/components/schemas/OperandRequest'
+          - type: number
+            format: double
+      required:
+      - comparator
+      - left
+      - right
+    DraftConditionRequest:
+      type: object
+      properties:
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        condition:
+          $ref: '#/components/schemas/ConditionRequest'
+      required:
+      - condition
+      - timeframe
     EmailAddressRequest:
       type: object
       properties:
@@ -181,6 +731,374 @@ components:
       required:
       - code
       - email
+    GroupDescription:
+      type: object
+      description: 'A group in a trader''s words: as one sentence, and as one line
+        for each condition or nested group.'
+      properties:
+        logic:
+          enum:
+          - AND
+          - OR
+          type: string
+        sentence:
+          type: string
+        lines:
+          type: array
+          items:
+            type: string
+      required:
+      - lines
+      - logic
+      - sentence
+    Indicator:
+      type: object
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        short_name:
+          type: string
+        description:
+          type: string
+        params:
+          type: array
+          items:
+            $ref: '#/components/schemas/IndicatorParameter'
+        outputs:
+          type: array
+          items:
+            $ref: '#/components/schemas/IndicatorOutput'
+        default_source:
+          type: string
+          nullable: true
+          description: Null if the indicator takes no `source`.
+        levels:
+          type: array
+          items:
+            type: number
+            format: double
+          description: Commonly used thresholds.
+        is_overlay:
+          type: boolean
+          description: Whether a chart draws it over the candles instead of in a pane.
+        is_pattern:
+          type: boolean
+        is_cumulative:
+          type: boolean
+      required:
+      - default_source
+      - description
+      - is_cumulative
+      - is_overlay
+      - is_pattern
+      - key
+      - levels
+      - name
+      - outputs
+      - params
+      - short_name
+    IndicatorCatalogue:
+      type: object
+      description: Everything that the condition editor offers.
+      properties:
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/IndicatorCategory'
+        comparators:
+          type: array
+          items:
+            $ref: '#/components/schemas/ComparatorOption'
+        timeframes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeframeOption'
+        offset:
+          $ref: '#/components/schemas/IndicatorParameter'
+        scale_factor:
+          $ref: '#/components/schemas/IndicatorParameter'
+        constant:
+          $ref: '#/components/schemas/IndicatorParameter'
+        max_condition_count:
+          type: integer
+      required:
+      - categories
+      - comparators
+      - constant
+      - max_condition_count
+      - offset
+      - scale_factor
+      - timeframes
+    IndicatorCategory:
+      type: object
+      properties:
+        name:
+          type: string
+        indicators:
+          type: array
+          items:
+            $ref: '#/components/schemas/Indicator'
+      required:
+      - indicators
+      - name
+    IndicatorOutput:
+      type: object
+      properties:
+        label:
+          type: string
+        key:
+          type: string
+        plot:
+          enum:
+          - line
+          - histogram
+          - dots
+          - none
+          type: string
+      required:
+      - key
+      - label
+      - plot
+    IndicatorParameter:
+      type: object
+      properties:
+        label:
+          type: string
+        name:
+          type: string
+        type:
+          enum:
+          - integer
+          - decimal
+          type: string
+          readOnly: true
+        default:
+          type: number
+          format: double
+        minimum:
+          type: number
+          format: double
+        maximum:
+          type: number
+          format: double
+      required:
+      - default
+      - label
+      - maximum
+      - minimum
+      - name
+      - type
+    Instrument:
+      type: object
+      properties:
+        symbol:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        exchange:
+          enum:
+          - NSE
+          - CDS
+          - MCX
+          type: string
+          readOnly: true
+        segment:
+          enum:
+          - equity
+          - currency_fut
+          - commodity_fut
+          type: string
+          readOnly: true
+        sector:
+          type: string
+          readOnly: true
+        expiry:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        is_dynamic:
+          type: boolean
+          readOnly: true
+        lot_size:
+          type: integer
+          readOnly: true
+          description: For display. Futures are ordered in lots.
+        tick_size:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+        price_decimals:
+          type: integer
+          readOnly: true
+        contract_multiplier:
+          type: integer
+          readOnly: true
+          description: Rupees of P&L per lot and price point.
+      required:
+      - contract_multiplier
+      - exchange
+      - expiry
+      - is_dynamic
+      - lot_size
+      - name
+      - price_decimals
+      - sector
+      - segment
+      - symbol
+      - tick_size
+    InstrumentGroup:
+      type: object
+      properties:
+        kind:
+          enum:
+          - index
+          - sector
+          type: string
+        name:
+          type: string
+          maxLength: 100
+        member_count:
+          type: integer
+      required:
+      - kind
+      - member_count
+      - name
+    NestedConditionGroup:
+      type: object
+      description: A group inside a group.
+      properties:
+        logic:
+          enum:
+          - AND
+          - OR
+          type: string
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Condition'
+          maxItems: 20
+      required:
+      - conditions
+      - logic
+    NestedConditionGroupRequest:
+      type: object
+      description: A group inside a group.
+      properties:
+        logic:
+          enum:
+          - AND
+          - OR
+          type: string
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionRequest'
+          maxItems: 20
+      required:
+      - conditions
+      - logic
+    Operand:
+      type: object
+      description: One output of an indicator. An absent field has the catalogue's
+        default.
+      properties:
+        key:
+          type: string
+          description: An indicator's key in `GET /indicators`.
+        params:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+        output:
+          type: string
+        offset:
+          type: integer
+          maximum: 500
+          minimum: 0
+        scale_factor:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        source:
+          $ref: '#/components/schemas/SourceOperand'
+      required:
+      - key
+    OperandRequest:
+      type: object
+      description: One output of an indicator. An absent field has the catalogue's
+        default.
+      properties:
+        key:
+          type: string
+          minLength: 1
+          description: An indicator's key in `GET /indicators`.
+        params:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+        output:
+          type: string
+          minLength: 1
+        offset:
+          type: integer
+          maximum: 500
+          minimum: 0
+        scale_factor:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        source:
+          $ref: '#/components/schemas/SourceOperandRequest'
+      required:
+      - key
+    PaginatedStrategyList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Strategy'
+        next_cursor:
+          type: string
+          nullable: true
     PingMessage:
       type: object
       description: Lets the app detect a connection that a mobile network dropped
@@ -202,6 +1120,95 @@ components:
           type: string
       required:
       - type
+    PreviewStrategyRequest:
+      type: object
+      description: The rules that decide a position's quantity and square-off time.
+      properties:
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        holding_mode:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          default: intraday
+        square_off_time:
+          type: string
+          format: time
+          nullable: true
+        stop_loss_pct:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.1
+        sizing:
+          enum:
+          - fixed_qty
+          - capital_pct
+          - risk_pct
+          type: string
+          default: fixed_qty
+        sizing_value:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.1
+          nullable: true
+        quantity:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        capital:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+          default: 100000.0
+        instruments:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 50
+      required:
+      - instruments
+      - stop_loss_pct
+      - timeframe
+    QuantityPreview:
+      type: object
+      description: The position that would open at the last price. The figures are
+        null if the instrument has no price.
+      properties:
+        instrument:
+          $ref: '#/components/schemas/Instrument'
+        last_price:
+          type: number
+          format: double
+          nullable: true
+        quantity:
+          type: integer
+          nullable: true
+          description: Shares, or lots of a future.
+        position_value:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - instrument
+      - last_price
+      - position_value
+      - quantity
     RefreshTokenRequest:
       type: object
       properties:
@@ -211,6 +1218,122 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    SaveStrategyRequest:
+      type: object
+      description: The rules that decide a position's quantity and square-off time.
+      properties:
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        holding_mode:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          default: intraday
+        square_off_time:
+          type: string
+          format: time
+          nullable: true
+        stop_loss_pct:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.1
+        sizing:
+          enum:
+          - fixed_qty
+          - capital_pct
+          - risk_pct
+          type: string
+          default: fixed_qty
+        sizing_value:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.1
+          nullable: true
+        quantity:
+          type: integer
+          maximum: 1000000
+          minimum: 1
+          nullable: true
+        capital:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+          default: 100000.0
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          default: buy
+        entry:
+          $ref: '#/components/schemas/ConditionGroupRequest'
+        exit:
+          $ref: '#/components/schemas/ConditionGroupRequest'
+        target_pct:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.1
+        trailing_stop_pct:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.1
+          nullable: true
+        max_trades_per_day:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          nullable: true
+        entry_start_time:
+          type: string
+          format: time
+          nullable: true
+        entry_end_time:
+          type: string
+          format: time
+          nullable: true
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        mode:
+          enum:
+          - basic
+          - advanced
+          type: string
+        instruments:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 50
+        is_draft:
+          type: boolean
+          default: false
+          description: A draft may be incomplete, and cannot run.
+      required:
+      - entry
+      - instruments
+      - mode
+      - name
+      - stop_loss_pct
+      - target_pct
+      - timeframe
     ServerMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticatedMessage'
@@ -232,6 +1355,513 @@ components:
       - is_new_user
       - refresh_token
       - user
+    SourceOperand:
+      type: object
+      description: An operand that is the input series of another.
+      properties:
+        key:
+          type: string
+          description: An indicator's key in `GET /indicators`.
+        params:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+        output:
+          type: string
+        offset:
+          type: integer
+          maximum: 500
+          minimum: 0
+        scale_factor:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+      required:
+      - key
+    SourceOperandRequest:
+      type: object
+      description: An operand that is the input series of another.
+      properties:
+        key:
+          type: string
+          minLength: 1
+          description: An indicator's key in `GET /indicators`.
+        params:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+        output:
+          type: string
+          minLength: 1
+        offset:
+          type: integer
+          maximum: 500
+          minimum: 0
+        scale_factor:
+          type: number
+          format: double
+          maximum: 1000000
+          minimum: -1000000
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+      required:
+      - key
+    SquareOffPreview:
+      type: object
+      properties:
+        exchange:
+          enum:
+          - NSE
+          - CDS
+          - MCX
+          type: string
+        time:
+          type: string
+          format: time
+      required:
+      - exchange
+      - time
+    Strategy:
+      type: object
+      description: A user's strategy.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        mode:
+          enum:
+          - basic
+          - advanced
+          type: string
+          readOnly: true
+        instruments:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          readOnly: true
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        holding_mode:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          readOnly: true
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        exit:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        stop_loss_pct:
+          type: number
+          format: double
+          readOnly: true
+        target_pct:
+          type: number
+          format: double
+          readOnly: true
+        trailing_stop_pct:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        sizing:
+          enum:
+          - fixed_qty
+          - capital_pct
+          - risk_pct
+          type: string
+          readOnly: true
+        sizing_value:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        quantity:
+          type: integer
+          readOnly: true
+          nullable: true
+        capital:
+          type: number
+          format: double
+          readOnly: true
+        max_trades_per_day:
+          type: integer
+          readOnly: true
+          nullable: true
+        entry_start_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        entry_end_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        square_off_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        entry_description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        exit_description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        source_template_id:
+          type: string
+          readOnly: true
+          nullable: true
+        is_draft:
+          type: boolean
+          readOnly: true
+        updated_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - capital
+      - entry
+      - entry_description
+      - entry_end_time
+      - entry_start_time
+      - exit
+      - exit_description
+      - holding_mode
+      - id
+      - instruments
+      - is_draft
+      - max_trades_per_day
+      - mode
+      - name
+      - quantity
+      - side
+      - sizing
+      - sizing_value
+      - source_template_id
+      - square_off_time
+      - stop_loss_pct
+      - target_pct
+      - timeframe
+      - trailing_stop_pct
+      - updated_at
+    StrategyPreview:
+      type: object
+      properties:
+        quantities:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuantityPreview'
+        zero_quantity_warning:
+          type: string
+          nullable: true
+        square_offs:
+          type: array
+          items:
+            $ref: '#/components/schemas/SquareOffPreview'
+          description: Empty for an overnight strategy.
+      required:
+      - quantities
+      - square_offs
+      - zero_quantity_warning
+    StrategyTemplate:
+      type: object
+      description: A library strategy with its explanation.
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        name:
+          type: string
+          readOnly: true
+        mode:
+          enum:
+          - basic
+          - advanced
+          type: string
+          readOnly: true
+        instruments:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          readOnly: true
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        holding_mode:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          readOnly: true
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        exit:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        stop_loss_pct:
+          type: number
+          format: double
+          readOnly: true
+        target_pct:
+          type: number
+          format: double
+          readOnly: true
+        trailing_stop_pct:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        sizing:
+          enum:
+          - fixed_qty
+          - capital_pct
+          - risk_pct
+          type: string
+          readOnly: true
+        sizing_value:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        quantity:
+          type: integer
+          readOnly: true
+          nullable: true
+        capital:
+          type: number
+          format: double
+          readOnly: true
+        max_trades_per_day:
+          type: integer
+          readOnly: true
+          nullable: true
+        entry_start_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        entry_end_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        square_off_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        entry_description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        exit_description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        summary:
+          type: string
+          readOnly: true
+        how_it_works:
+          type: string
+          readOnly: true
+        when_it_fails:
+          type: string
+          readOnly: true
+      required:
+      - capital
+      - entry
+      - entry_description
+      - entry_end_time
+      - entry_start_time
+      - exit
+      - exit_description
+      - holding_mode
+      - how_it_works
+      - id
+      - instruments
+      - max_trades_per_day
+      - mode
+      - name
+      - quantity
+      - side
+      - sizing
+      - sizing_value
+      - square_off_time
+      - stop_loss_pct
+      - summary
+      - target_pct
+      - timeframe
+      - trailing_stop_pct
+      - when_it_fails
+    TemplateCategory:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        name:
+          type: string
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        templates:
+          type: array
+          items:
+            $ref: '#/components/schemas/TemplateSummary'
+          readOnly: true
+      required:
+      - description
+      - id
+      - name
+      - templates
+    TemplateSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          readOnly: true
+          pattern: ^[-a-zA-Z0-9_]+$
+        name:
+          type: string
+          readOnly: true
+        summary:
+          type: string
+          readOnly: true
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        holding_mode:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          readOnly: true
+      required:
+      - holding_mode
+      - id
+      - name
+      - side
+      - summary
+      - timeframe
+    TimeframeOption:
+      type: object
+      properties:
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        operand_timeframes:
+          type: array
+          items:
+            enum:
+            - 1m
+            - 3m
+            - 5m
+            - 10m
+            - 15m
+            - 30m
+            - 1h
+            - 1D
+            type: string
+      required:
+      - operand_timeframes
+      - timeframe
     User:
       type: object
       properties:
@@ -256,6 +1886,11 @@ components:
       - display_name
       - email
       - id
+  securitySchemes:
+    accessToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
   responses:
     Error:
       description: The request was refused or failed.
