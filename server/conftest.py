@@ -4,6 +4,8 @@ from rest_framework.test import APIClient
 from apps.accounts.tests.builders import create_user
 from apps.common.redis import get_redis_client
 
+pytest_plugins = ["dev.sandbox.brokers.tests.fixtures"]
+
 
 @pytest.fixture(autouse=True)
 def isolate_storage(settings, tmp_path):
