@@ -3,6 +3,56 @@ info:
   title: Niyam API
   version: 1.0.0
 paths:
+  /auth/broker:
+    post:
+      operationId: auth_broker_create
+      description: Sign in with the code from a broker's redirect.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginGrantRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrokerSignIn'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /auth/broker/start:
+    post:
+      operationId: auth_broker_start_create
+      description: Start a broker login that `POST /auth/broker` completes.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BrokerChoiceRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StartedLogin'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /auth/email/request:
     post:
       operationId: auth_email_request_create
@@ -92,6 +142,137 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /broker-links:
+    post:
+      operationId: broker_links_create
+      description: Link a broker account, or renew its token, with the code from the
+        broker's redirect.
+      tags:
+      - broker-links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginGrantRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrokerToken'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /broker-links/{broker}:
+    delete:
+      operationId: broker_links_destroy
+      description: Unlink a broker account and revoke its token.
+      parameters:
+      - in: path
+        name: broker
+        schema:
+          type: string
+          enum:
+          - upstox
+          - zerodha
+        required: true
+      tags:
+      - broker-links
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /broker-links/{broker}/holdings-authorisation:
+    post:
+      operationId: broker_links_holdings_authorisation_create
+      description: Return the broker's page on which the user authorises today's sales
+        of holdings.
+      parameters:
+      - in: header
+        name: X-Broker-Token
+        schema:
+          type: string
+        description: The broker access token from the phone's keychain. Without it
+          the error is `broker_token_expired`.
+      - in: path
+        name: broker
+        schema:
+          type: string
+          enum:
+          - upstox
+          - zerodha
+        required: true
+      tags:
+      - broker-links
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HostedPage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /broker-links/start:
+    post:
+      operationId: broker_links_start_create
+      description: Start a broker login that `POST /broker-links` completes.
+      tags:
+      - broker-links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BrokerChoiceRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StartedLogin'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /brokers:
+    get:
+      operationId: brokers_list
+      description: List the partnered brokers, each with the user's link.
+      tags:
+      - brokers
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PartnerBroker'
+          description: ''
         4XX:
           $ref: '#/components/responses/Error'
         5XX:
@@ -548,6 +729,69 @@ components:
           type: string
       required:
       - type
+    BrokerChoiceRequest:
+      type: object
+      properties:
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+      required:
+      - broker
+    BrokerLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        broker_user_id:
+          type: string
+          readOnly: true
+        broker_user_name:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - active
+          - expired
+          type: string
+          readOnly: true
+        linked_at:
+          type: string
+          format: date-time
+          readOnly: true
+        token_expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - broker_user_id
+      - broker_user_name
+      - id
+      - linked_at
+      - status
+      - token_expires_at
+    BrokerSignIn:
+      type: object
+      properties:
+        broker_token:
+          type: string
+          description: For the phone's keychain and the `X-Broker-Token` header.
+        session:
+          $ref: '#/components/schemas/Session'
+      required:
+      - broker_token
+      - session
+    BrokerToken:
+      type: object
+      properties:
+        broker_token:
+          type: string
+          description: For the phone's keychain and the `X-Broker-Token` header.
+      required:
+      - broker_token
     ClientMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticateMessage'
@@ -751,6 +995,19 @@ components:
       - lines
       - logic
       - sentence
+    HostedPage:
+      type: object
+      properties:
+        url:
+          type: string
+          description: The address to open in the web view.
+        redirect_url:
+          type: string
+          description: The page ends by navigating to exactly this address plus a
+            query.
+      required:
+      - redirect_url
+      - url
     Indicator:
       type: object
       properties:
@@ -972,6 +1229,25 @@ components:
       - kind
       - member_count
       - name
+    LoginGrantRequest:
+      type: object
+      properties:
+        state:
+          type: string
+          minLength: 1
+          maxLength: 256
+        verifier:
+          type: string
+          minLength: 1
+          maxLength: 256
+        code:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - code
+      - state
+      - verifier
     NestedConditionGroup:
       type: object
       description: A group inside a group.
@@ -1099,6 +1375,31 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PartnerBroker:
+      type: object
+      properties:
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        segments:
+          type: array
+          items:
+            enum:
+            - equity
+            - currency_fut
+            - commodity_fut
+            type: string
+          description: The segments in which it accepts orders.
+        link:
+          allOf:
+          - $ref: '#/components/schemas/BrokerLink'
+          nullable: true
+      required:
+      - broker
+      - link
+      - segments
     PingMessage:
       type: object
       description: Lets the app detect a connection that a mobile network dropped
@@ -1444,6 +1745,25 @@ components:
       required:
       - exchange
       - time
+    StartedLogin:
+      type: object
+      properties:
+        page:
+          $ref: '#/components/schemas/HostedPage'
+        code_parameter:
+          type: string
+          description: The query parameter of the redirect that contains the code.
+        state:
+          type: string
+          description: Single-use. The redirect must return it unchanged.
+        verifier:
+          type: string
+          description: Stays in the app, and proves that this client started the login.
+      required:
+      - code_parameter
+      - page
+      - state
+      - verifier
     Strategy:
       type: object
       description: A user's strategy.

@@ -1,3 +1,5 @@
+from dataclasses import dataclass
+
 from django.conf import settings
 
 from apps.accounts.models import User
@@ -6,6 +8,18 @@ from apps.brokers.models import BrokerLink, get_broker_name
 from engine.markets import Broker, Segment
 
 SEGMENT_NAMES = {Segment.EQUITY: "equity", Segment.CURRENCY_FUTURE: "currency", Segment.COMMODITY_FUTURE: "commodity"}
+
+
+@dataclass(frozen=True)
+class PartnerBroker:
+    broker: Broker
+    segments: list[Segment]
+    link: BrokerLink | None
+
+
+def list_partner_brokers(user: User) -> list[PartnerBroker]:
+    link_by_broker = {link.broker: link for link in list_links(user)}
+    return [PartnerBroker(broker, get_enabled_segments(broker), link_by_broker.get(broker)) for broker in Broker]
 
 
 def list_links(user: User) -> list[BrokerLink]:

@@ -24,7 +24,7 @@ BROKER_SEGMENTS = {
     Broker.UPSTOX: env.list("UPSTOX_SEGMENTS", cast=Segment, default=[Segment.EQUITY, Segment.CURRENCY_FUTURE]),
 }
 
-# Per user, or per IP address before sign-in.
+# Logins started per IP address.
 BROKER_LOGIN_RATE = env.str("BROKER_LOGIN_RATE", default="30/minute")
 
 BROKERS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
