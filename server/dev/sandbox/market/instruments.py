@@ -17,6 +17,7 @@ from engine.markets import Exchange
 EQUITIES_PATH = Path(__file__).with_name("equities.csv")
 EQUITY_TICK_SIZE_BY_PRICE_LIMIT = {250: "0.01", 1_000: "0.05", 5_000: "0.1", 10_000: "0.5", 20_000: "1"}
 DAILY_TURNOVER_BY_INDEX = {"Nifty 50": 8e9, "Nifty 500": 2e9}
+SIMULATED_ISIN_PREFIX = "INESIM"
 EVERY_MONTH = range(1, 13)
 LISTED_CONTRACT_COUNT = 2
 
@@ -43,7 +44,7 @@ class SimulatedInstrument:
 
     @property
     def isin(self) -> str:
-        return "" if self.expiry else f"INESIM{self.exchange_token:06}"
+        return "" if self.expiry else f"{SIMULATED_ISIN_PREFIX}{self.exchange_token:06}"
 
     @property
     def upstox_segment(self) -> str:

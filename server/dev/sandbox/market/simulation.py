@@ -4,14 +4,16 @@ import time
 from bisect import bisect_right
 from collections import defaultdict
 from collections.abc import Callable
-from datetime import date
+from datetime import date, timedelta
 from operator import attrgetter
 from typing import NamedTuple
 
 from dev.sandbox.market.instruments import SimulatedInstrument, index_by_symbol, index_by_upstox_key, list_instruments
 from dev.sandbox.market.prices import simulate_trades
+from engine.calendar import Session, TradingCalendar
 from engine.candles import Candles, concatenate_candles
-from engine.ist import to_date
+from engine.ist import SECONDS_PER_DAY, to_date, to_timestamp
+from engine.markets import Exchange
 
 
 class Trade(NamedTuple):
@@ -30,11 +32,21 @@ class ScriptedPrice(NamedTuple):
 class SimulatedMarket:
     def __init__(self, clock: Callable[[], float] = time.time) -> None:
         self.clock = clock
-        self.start_date = self.get_today()
+        self._start_date = self.get_today()
+        self.script_version = 0
         self._scripts: dict[str, list[ScriptedPrice]] = defaultdict(list)
 
     def get_today(self) -> date:
         return to_date(self.clock())
+
+    def get_all_day_sessions(self) -> dict[date, Session]:
+        """Return a 24-hour session for each day from the market's start until tomorrow."""
+        day_count = (self.get_today() - self._start_date).days + 2
+        days = (self._start_date + timedelta(days=offset) for offset in range(day_count))
+        return {day: Session(to_timestamp(day), to_timestamp(day) + SECONDS_PER_DAY) for day in days}
+
+    def get_calendar(self, exchange: Exchange) -> TradingCalendar:
+        return TradingCalendar(exchange, self.get_all_day_sessions())
 
     def list_instruments(self) -> list[SimulatedInstrument]:
         return list_instruments(self.get_today())
@@ -64,6 +76,7 @@ class SimulatedMarket:
         now = int(self.clock())
         past_prices = [scripted for scripted in self._scripts[symbol] if scripted.timestamp < now]
         self._scripts[symbol] = past_prices + [ScriptedPrice(*entry) for entry in enumerate(prices, start=now)]
+        self.script_version += 1
 
     def release_prices(self) -> None:
         for symbol in [symbol for symbol, script in self._scripts.items() if script]:
