@@ -12,7 +12,8 @@ for name, value in (SERVER_VARIABLES | MARKET_DATA_VARIABLES | BROKER_VARIABLES)
 
 from config.settings import *
 
-INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+# `dev` comes first, so that its management commands replace those of the same name.
+INSTALLED_APPS = ["dev", *INSTALLED_APPS, "corsheaders"]
 
 # The browser preview is served from another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -20,6 +20,7 @@ INSTALLED_APPS = [
     "apps.conditions",
     "apps.deployments",
     "apps.market",
+    "apps.market.sync",
     "apps.notifications",
     "apps.operations",
     "apps.orders",

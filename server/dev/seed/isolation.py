@@ -1,6 +1,9 @@
 """A database holds either simulated or real prices, never both. Whichever came first decides."""
 
+from typing import Any
+
 from django.conf import settings
+from django.core.management.base import BaseCommand, CommandError
 
 from apps.market.models import BrokerInstrument, Instrument
 from apps.market.sync.errors import SyncError
@@ -34,3 +37,12 @@ def create_isolated_source(rate_limiter: RateLimiter) -> MarketDataSource:
     if not is_sandbox and has_simulated_instruments():
         raise SyncError(SIMULATED_DATABASE_MESSAGE)
     return source
+
+
+class RealDataCommand(BaseCommand):
+    """Makes an import command refuse a database that holds simulated prices."""
+
+    def execute(self, *args: Any, **options: Any) -> str | None:
+        if has_simulated_instruments():
+            raise CommandError(SIMULATED_DATABASE_MESSAGE)
+        return super().execute(*args, **options)

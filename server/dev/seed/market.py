@@ -74,7 +74,12 @@ def _store_sectors_and_indices() -> None:
 
 @transaction.atomic
 def _store_history(
-    simulated: SimulatedInstrument, instrument: Instrument, calendar: TradingCalendar, *, last_timestamp: int, now: float
+    simulated: SimulatedInstrument,
+    instrument: Instrument,
+    calendar: TradingCalendar,
+    *,
+    last_timestamp: int,
+    now: float,
 ) -> None:
     """Store the candles that follow the 1m candle at `last_timestamp` and have closed at `now`."""
     today, last_stored_day = to_date(now), to_date(last_timestamp)

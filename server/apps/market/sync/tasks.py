@@ -51,7 +51,11 @@ def refresh_history() -> None:
 
 # The retries end before beat starts the task again.
 @shared_task(
-    queue="backtests", autoretry_for=(TemporaryError,), default_retry_delay=RETRY_DELAY_SECONDS, max_retries=8, throws=(RateLimitedError,)
+    queue="backtests",
+    autoretry_for=(TemporaryError,),
+    default_retry_delay=RETRY_DELAY_SECONDS,
+    max_retries=8,
+    throws=(RateLimitedError,),
 )
 def refresh_official_closes() -> None:
     if source := _find_source():

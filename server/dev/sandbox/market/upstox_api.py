@@ -67,7 +67,9 @@ class UpstoxMarketApi:
         instrument, timeframe = self._parse_candle_request(request)
         today, calendar = self._market.get_today(), self._market.get_calendar(instrument.exchange)
         candles = simulate_minute_history(instrument, calendar, today, today)
-        candles = self._market.apply_scripted_prices(instrument, candles[candles.timestamp + 60 <= self._market.clock()])
+        candles = self._market.apply_scripted_prices(
+            instrument, candles[candles.timestamp + 60 <= self._market.clock()]
+        )
         return render_success(render_candles(resample_candles(candles, timeframe, calendar)))
 
     async def get_past_candles(self, request: Request) -> Response:
