@@ -1,0 +1,163 @@
+"""Simulated fills and positions. Nothing here calls a broker."""
+
+from datetime import datetime
+from typing import NamedTuple
+
+import numpy as np
+from django.db import IntegrityError, transaction
+from django.utils import timezone
+
+from apps.accounts.models import User
+from apps.brokers.selectors import get_charges_broker
+from apps.common.websocket import send_user_message
+from apps.market.models import Instrument
+from apps.orders.checks import get_tradable_price
+from apps.orders.events import paper_position_closed
+from apps.orders.messages import OrderUpdatedMessage
+from apps.orders.models import Order, OrderSource, PaperPosition
+from engine.charges import compute_charges, get_charge_rates
+from engine.markets import Broker, HoldingMode, Segment, Side
+from integrations.broker_types import OrderStatus, OrderType
+
+
+class PaperResult(NamedTuple):
+    gross_pnl: float
+    charges: float
+
+    @property
+    def net_pnl(self) -> float:
+        return self.gross_pnl - self.charges
+
+
+def open_paper_position(
+    *,
+    user: User,
+    idempotency_key: str,
+    instrument: Instrument,
+    side: Side,
+    product: HoldingMode,
+    quantity: int,
+    price: float,
+    filled_at: datetime | None = None,
+) -> PaperPosition:
+    """Fill a paper entry at `price`, or return the position that `idempotency_key` has already opened."""
+    position = PaperPosition(
+        user=user,
+        instrument=instrument,
+        side=side,
+        product=product,
+        charges_broker=get_charges_broker(user),
+        quantity=quantity,
+        entry_price=price,
+        created_at=filled_at or timezone.now(),
+    )
+    try:
+        with transaction.atomic():
+            position.entry_order = create_paper_order(
+                position,
+                idempotency_key=idempotency_key,
+                source=OrderSource.SIGNAL,
+                side=side,
+                price=price,
+                filled_at=position.created_at,
+            )
+            position.save(force_insert=True)
+    except IntegrityError:
+        if existing_position := user.paper_positions.filter(entry_order__idempotency_key=idempotency_key).first():
+            return existing_position
+        raise
+    return position
+
+
+@transaction.atomic
+def close_paper_position(
+    position: PaperPosition,
+    *,
+    price: float,
+    source: OrderSource = OrderSource.SIGNAL,
+    filled_at: datetime | None = None,
+) -> PaperPosition:
+    """Fill the exit of `position` at `price`. A position that is already closed is returned unchanged."""
+    position.refresh_from_db(from_queryset=PaperPosition.objects.select_for_update(no_key=True))
+    if position.closed_at:
+        return position
+
+    position.closed_at = filled_at or timezone.now()
+    position.exit_price = price
+    position.gross_pnl, position.charges = compute_paper_result(position, price, position.closed_at)
+    position.exit_order = create_paper_order(
+        position,
+        idempotency_key=f"paper-exit:{position.id}",
+        source=source,
+        side=Side(position.side).opposite,
+        price=price,
+        filled_at=position.closed_at,
+    )
+    position.save()
+    paper_position_closed.send(PaperPosition, position=position)
+    return position
+
+
+def exit_paper_position(position: PaperPosition) -> PaperPosition:
+    """Close `position` at the live price, at the user's request."""
+    if position.closed_at:
+        return position
+    return close_paper_position(position, price=get_tradable_price(position.instrument), source=OrderSource.MANUAL)
+
+
+def create_paper_order(
+    position: PaperPosition, *, idempotency_key: str, source: OrderSource, side: Side, price: float, filled_at: datetime
+) -> Order:
+    order = Order.objects.create(
+        user_id=position.user_id,
+        idempotency_key=idempotency_key,
+        source=source,
+        is_paper=True,
+        instrument=position.instrument,
+        side=side,
+        product=position.product,
+        order_type=OrderType.MARKET,
+        requested_quantity=position.quantity,
+        quantity=position.quantity,
+        is_exit=side != position.side,
+        entry_order_id=position.entry_order_id,
+        status=OrderStatus.COMPLETE,
+        filled_quantity=position.quantity,
+        average_price=price,
+        created_at=filled_at,
+    )
+    send_user_message(position.user_id, OrderUpdatedMessage(order))
+    return order
+
+
+def compute_paper_result(position: PaperPosition, exit_price: float, exit_time: datetime) -> PaperResult:
+    """Return the result of closing `position`. A round trip within one date pays intraday rates."""
+    instrument, side = position.instrument, Side(position.side)
+    unit_count = position.quantity * instrument.contract_multiplier
+    is_same_date = timezone.localdate(position.created_at) == timezone.localdate(exit_time)
+    rates = get_charge_rates(
+        Broker(position.charges_broker),
+        Segment(instrument.segment),
+        HoldingMode.INTRADAY if is_same_date else HoldingMode.OVERNIGHT,
+    )
+    turnovers = {side: position.entry_price * unit_count, side.opposite: exit_price * unit_count}
+    charges = compute_charges(rates, np.array([turnovers[Side.BUY]]), np.array([turnovers[Side.SELL]]))
+    return PaperResult(
+        gross_pnl=side.sign * (exit_price - position.entry_price) * unit_count, charges=float(charges.total[0])
+    )
+
+
+@transaction.atomic
+def rescale_paper_positions(instrument: Instrument, *, price_ratio: float, opened_before: datetime) -> None:
+    """Adjust the open positions in `instrument` for a split that multiplied earlier prices by `price_ratio`."""
+    positions = PaperPosition.objects.select_for_update(no_key=True).filter(
+        instrument=instrument, closed_at__isnull=True, created_at__lt=opened_before
+    )
+    for position in positions:
+        position.quantity = rescale_quantity(position.quantity, price_ratio)
+        position.entry_price *= price_ratio
+    PaperPosition.objects.bulk_update(positions, ["quantity", "entry_price"])
+
+
+def rescale_quantity(quantity: int, price_ratio: float) -> int:
+    return max(round(quantity / price_ratio), 1)
