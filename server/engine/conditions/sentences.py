@@ -68,7 +68,7 @@ def describe_operand(operand: Operand) -> str:
     if operand.timeframe:
         words.append(operand.timeframe.value if operand.timeframe.is_intraday else "Daily")
     words.append(describe_indicator(operand))
-    if operand.output != VALUE_OUTPUT.key:
+    if operand.output not in (VALUE_OUTPUT.key, operand.key):
         words.append(next(output.label for output in operand.indicator.outputs if output.key == operand.output))
     if operand.source:
         source_label = describe_operand(operand.source)

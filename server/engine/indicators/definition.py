@@ -6,7 +6,7 @@ from enum import StrEnum
 from typing import Any, TypeVar
 
 from engine.arrays import FloatArray
-from engine.indicators.warm_up import sum_periods
+from engine.indicators.warm_up import get_window_warm_up
 
 MAX_PERIOD = 500
 
@@ -66,8 +66,7 @@ class Indicator:
     # Called with `Inputs` and the parameters by name. Returns one array for each of `outputs`.
     compute: ComputeFunction
     # Called with the parameters by name. Returns the number of earlier candles that one value depends on.
-    # The default is the sum of the integer parameters, which covers any chain of fixed windows.
-    warm_up: Callable[..., int] = sum_periods
+    warm_up: Callable[..., int] = get_window_warm_up
     # The number of earlier 1D candles that `compute` reads from `Inputs.daily_candles`.
     daily_warm_up: int = 0
     abbreviation: str | None = None

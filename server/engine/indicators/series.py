@@ -4,8 +4,10 @@ from collections.abc import Callable
 from typing import Any
 
 import numpy as np
+from numba import njit
 
 from engine.arrays import FloatArray, IntArray
+from engine.tolerance import RELATIVE_TOLERANCE
 
 
 def shift_values(values: FloatArray, offset: int = 1) -> FloatArray:
@@ -27,16 +29,35 @@ def divide_values(numerator: FloatArray, denominator: FloatArray, fallback: floa
     return np.divide(numerator, denominator, out=np.full(len(denominator), fallback), where=denominator != 0)
 
 
+@njit(cache=True)
+def clear_rounding_error(values: FloatArray, scale: FloatArray) -> FloatArray:
+    """Return `values` with 0 wherever they are negligible beside `scale`.
+
+    A relative tolerance cannot absorb the error in a comparison with 0, where its sign would decide the result.
+    """
+    return np.where(np.abs(values) <= RELATIVE_TOLERANCE * np.abs(scale), 0.0, values)
+
+
+def subtract_values(left: FloatArray, right: FloatArray) -> FloatArray:
+    """Return the difference, which is exactly 0 where the two values are equal within the tolerance."""
+    return clear_rounding_error(left - right, right)
+
+
 def compute_change(values: FloatArray, period: int = 1) -> FloatArray:
-    return values - shift_values(values, period)
+    return subtract_values(values, shift_values(values, period))
 
 
 def compute_difference_pct(values: FloatArray, reference: FloatArray) -> FloatArray:
-    return 100 * divide_values(values - reference, reference)
+    return 100 * divide_values(subtract_values(values, reference), reference)
 
 
 def compute_change_pct(values: FloatArray, period: int = 1) -> FloatArray:
     return compute_difference_pct(values, shift_values(values, period))
+
+
+def build_bands(middle: FloatArray, distance: FloatArray) -> tuple[FloatArray, ...]:
+    """Return the arrays of `BAND_OUTPUTS`."""
+    return middle + distance, middle, middle - distance
 
 
 def apply_to_defined(function: Callable[..., FloatArray], values: FloatArray, *arguments: Any) -> FloatArray:
