@@ -301,6 +301,44 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /funds:
+    get:
+      operationId: funds_retrieve
+      parameters:
+      - in: query
+        name: broker
+        schema:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: segment
+        schema:
+          enum:
+          - equity
+          - currency_fut
+          - commodity_fut
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - funds
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Funds'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /indicators:
     get:
       operationId: indicators_retrieve
@@ -476,6 +514,236 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Strategy'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /orders:
+    get:
+      operationId: orders_list
+      description: Today's orders, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: group
+        schema:
+          enum:
+          - all
+          - working
+          - live
+          - paper
+          type: string
+          default: all
+          minLength: 1
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: orders_create
+      description: Place an order. A repeated `idempotency_key` returns the first
+        order and sends nothing.
+      parameters:
+      - in: header
+        name: X-Broker-Token
+        schema:
+          type: string
+        description: The broker access token from the phone's keychain. Without it
+          the error is `broker_token_expired`.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDraftRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /orders/{order_id}:
+    get:
+      operationId: orders_retrieve
+      parameters:
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /orders/{order_id}/cancel:
+    post:
+      operationId: orders_cancel_create
+      parameters:
+      - in: header
+        name: X-Broker-Token
+        schema:
+          type: string
+        description: The broker access token from the phone's keychain. Without it
+          the error is `broker_token_expired`.
+      - in: path
+        name: order_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /orders/preview:
+    post:
+      operationId: orders_preview_create
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderPreviewInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /orders/summary:
+    get:
+      operationId: orders_summary_retrieve
+      tags:
+      - orders
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderBookSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /portfolio:
+    get:
+      operationId: portfolio_list
+      tags:
+      - portfolio
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BrokerPortfolio'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /portfolio/paper:
+    get:
+      operationId: portfolio_paper_retrieve
+      tags:
+      - portfolio
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaperPortfolio'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /portfolio/paper/{position_id}/exit:
+    post:
+      operationId: portfolio_paper_exit_create
+      parameters:
+      - in: path
+        name: position_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - portfolio
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaperExit'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -684,16 +952,28 @@ components:
           - broker_unavailable
           - code_expired
           - code_incorrect
+          - currency_declaration_required
           - email_unavailable
+          - exit_in_progress
           - holdings_authorisation_required
           - holdings_authorisation_unavailable
+          - instrument_not_tradable
           - last_sign_in_method
+          - market_closed
           - no_current_contract
           - not_authenticated
           - not_found
+          - order_already_submitted
+          - order_not_cancellable
+          - orders_still_open
           - permission_denied
           - plan_expired
+          - position_closed
+          - price_stale
           - quota_exceeded
+          - stop_loss_not_cancelled
+          - stop_loss_open
+          - stop_price_crossed
           - strategy_is_draft
           - throttled
           - validation_error
@@ -773,6 +1053,34 @@ components:
       - linked_at
       - status
       - token_expires_at
+    BrokerPortfolio:
+      type: object
+      properties:
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+        holdings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+        error_message:
+          type: string
+          nullable: true
+          description: Set if the broker could not be read.
+        is_link_expired:
+          type: boolean
+      required:
+      - broker
+      - error_message
+      - holdings
+      - is_link_expired
+      - positions
     BrokerSignIn:
       type: object
       properties:
@@ -975,6 +1283,18 @@ components:
       required:
       - code
       - email
+    Funds:
+      type: object
+      properties:
+        available:
+          type: number
+          format: double
+        used:
+          type: number
+          format: double
+      required:
+      - available
+      - used
     GroupDescription:
       type: object
       description: 'A group in a trader''s words: as one sentence, and as one line
@@ -1362,6 +1682,406 @@ components:
           $ref: '#/components/schemas/SourceOperandRequest'
       required:
       - key
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        source:
+          enum:
+          - manual
+          - signal
+          - scan
+          type: string
+          readOnly: true
+        is_paper:
+          type: boolean
+          readOnly: true
+        is_exit:
+          type: boolean
+          readOnly: true
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+        broker_order_id:
+          type: string
+          readOnly: true
+        symbol:
+          type: string
+          readOnly: true
+        instrument:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          readOnly: true
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          readOnly: true
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          readOnly: true
+        order_type:
+          enum:
+          - market
+          - limit
+          - stop_loss
+          type: string
+          readOnly: true
+        requested_quantity:
+          type: integer
+          readOnly: true
+        quantity:
+          type: integer
+          readOnly: true
+        limit_price:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        trigger_price:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: -100000000
+          exclusiveMaximum: true
+          exclusiveMinimum: true
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - pending
+          - open
+          - complete
+          - rejected
+          - cancelled
+          type: string
+          readOnly: true
+        status_message:
+          type: string
+          readOnly: true
+        is_outcome_unknown:
+          type: boolean
+          readOnly: true
+        is_cancellable:
+          type: boolean
+          readOnly: true
+        filled_quantity:
+          type: integer
+          readOnly: true
+        average_price:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+      required:
+      - average_price
+      - broker
+      - broker_order_id
+      - created_at
+      - filled_quantity
+      - id
+      - instrument
+      - is_cancellable
+      - is_exit
+      - is_outcome_unknown
+      - is_paper
+      - limit_price
+      - order_type
+      - product
+      - quantity
+      - requested_quantity
+      - side
+      - source
+      - status
+      - status_message
+      - symbol
+      - trigger_price
+    OrderBookSummary:
+      type: object
+      properties:
+        working_count:
+          type: integer
+        live:
+          $ref: '#/components/schemas/OrderTotals'
+        paper:
+          $ref: '#/components/schemas/OrderTotals'
+      required:
+      - live
+      - paper
+      - working_count
+    OrderCharges:
+      type: object
+      properties:
+        brokerage:
+          type: number
+          format: double
+        transaction_tax:
+          type: number
+          format: double
+        exchange_fee:
+          type: number
+          format: double
+        sebi_fee:
+          type: number
+          format: double
+        stamp_duty:
+          type: number
+          format: double
+        gst:
+          type: number
+          format: double
+        depository_fee:
+          type: number
+          format: double
+        total:
+          type: number
+          format: double
+      required:
+      - brokerage
+      - depository_fee
+      - exchange_fee
+      - gst
+      - sebi_fee
+      - stamp_duty
+      - total
+      - transaction_tax
+    OrderDraftRequest:
+      type: object
+      description: Its `validated_data` is an `OrderDraft`.
+      properties:
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        symbol:
+          type: string
+          minLength: 1
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+        quantity:
+          type: integer
+          maximum: 10000000
+          minimum: 1
+          description: Shares, or lots of a future.
+        limit_price:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: 0.0001
+          exclusiveMaximum: true
+          nullable: true
+        is_exit:
+          type: boolean
+          default: false
+          description: An exit is reduced to the position at the broker.
+        idempotency_key:
+          type: string
+          minLength: 8
+          maxLength: 64
+          pattern: ^[A-Za-z0-9_-]+$
+        order_type:
+          enum:
+          - market
+          - limit
+          type: string
+        source:
+          enum:
+          - manual
+          - scan
+          type: string
+          default: manual
+        has_currency_exposure:
+          type: boolean
+          default: false
+      required:
+      - broker
+      - idempotency_key
+      - order_type
+      - product
+      - quantity
+      - side
+      - symbol
+    OrderPreview:
+      type: object
+      properties:
+        instrument:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          description: The current contract, if the requested symbol is dynamic.
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/Quote'
+          nullable: true
+        order_value:
+          type: number
+          format: double
+          nullable: true
+        charges:
+          allOf:
+          - $ref: '#/components/schemas/OrderCharges'
+          nullable: true
+        suggested_quantity:
+          type: integer
+          nullable: true
+        refusal_message:
+          type: string
+          nullable: true
+          description: Why no order can be placed now.
+        needs_currency_declaration:
+          type: boolean
+        cancels_stop_loss:
+          type: boolean
+      required:
+      - cancels_stop_loss
+      - charges
+      - instrument
+      - needs_currency_declaration
+      - order_value
+      - quote
+      - refusal_message
+      - suggested_quantity
+    OrderPreviewInputRequest:
+      type: object
+      properties:
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        symbol:
+          type: string
+          minLength: 1
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+        quantity:
+          type: integer
+          maximum: 10000000
+          minimum: 1
+        limit_price:
+          type: number
+          format: double
+          maximum: 100000000
+          minimum: 0.0001
+          exclusiveMaximum: true
+          nullable: true
+        is_exit:
+          type: boolean
+          default: false
+          description: An exit is reduced to the position at the broker.
+        sizing:
+          $ref: '#/components/schemas/OrderSizingRequest'
+      required:
+      - broker
+      - product
+      - side
+      - symbol
+    OrderSizingRequest:
+      type: object
+      properties:
+        mode:
+          enum:
+          - capital_pct
+          - risk_pct
+          type: string
+        capital:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+        sizing_value:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.01
+        stop_loss_pct:
+          type: number
+          format: double
+          maximum: 50
+          minimum: 0.1
+      required:
+      - capital
+      - mode
+      - sizing_value
+      - stop_loss_pct
+    OrderTotals:
+      type: object
+      properties:
+        order_count:
+          type: integer
+        traded_value:
+          type: number
+          format: double
+      required:
+      - order_count
+      - traded_value
+    OrderUpdatedMessage:
+      type: object
+      description: An order was created or changed. Messages can arrive out of order,
+        so the app reads the state from the API.
+      properties:
+        type:
+          enum:
+          - order_updated
+          type: string
+        order_id:
+          type: string
+          format: uuid
+        is_paper:
+          type: boolean
+      required:
+      - is_paper
+      - order_id
+      - type
+    PaginatedOrderList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedStrategyList:
       type: object
       required:
@@ -1375,6 +2095,90 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaperExit:
+      type: object
+      properties:
+        exit_price:
+          type: number
+          format: double
+        charges:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+      required:
+      - charges
+      - exit_price
+      - pnl
+    PaperPortfolio:
+      type: object
+      properties:
+        positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaperPosition'
+        realised_pnl_today:
+          type: number
+          format: double
+        realised_pnl_total:
+          type: number
+          format: double
+      required:
+      - positions
+      - realised_pnl_today
+      - realised_pnl_total
+    PaperPosition:
+      type: object
+      properties:
+        quantity:
+          type: integer
+          description: Shares or lots. Negative when short, and 0 when closed today.
+        average_price:
+          type: number
+          format: double
+        last_price:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+          description: At `last_price`. It changes by `quantity * multiplier` per
+            rupee.
+        id:
+          type: string
+          format: uuid
+        symbol:
+          type: string
+        instrument:
+          $ref: '#/components/schemas/Instrument'
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+        multiplier:
+          type: number
+          format: double
+        charges:
+          type: number
+          format: double
+          description: Of both sides. `pnl` is net of them.
+        opened_at:
+          type: string
+          format: date-time
+      required:
+      - average_price
+      - charges
+      - id
+      - instrument
+      - last_price
+      - multiplier
+      - opened_at
+      - pnl
+      - product
+      - quantity
+      - symbol
     PartnerBroker:
       type: object
       properties:
@@ -1421,6 +2225,55 @@ components:
           type: string
       required:
       - type
+    Position:
+      type: object
+      properties:
+        quantity:
+          type: integer
+          description: Shares or lots. Negative when short, and 0 when closed today.
+        average_price:
+          type: number
+          format: double
+        last_price:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+          description: At `last_price`. It changes by `quantity * multiplier` per
+            rupee.
+        symbol:
+          type: string
+        exchange:
+          type: string
+        instrument:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          nullable: true
+        product:
+          enum:
+          - intraday
+          - overnight
+          - null
+          type: string
+          nullable: true
+        multiplier:
+          type: number
+          format: double
+        exit_quantity:
+          type: integer
+          description: 0 if it cannot be exited through Niyam.
+      required:
+      - average_price
+      - exchange
+      - exit_quantity
+      - instrument
+      - last_price
+      - multiplier
+      - pnl
+      - product
+      - quantity
+      - symbol
     PreviewStrategyRequest:
       type: object
       description: The rules that decide a position's quantity and square-off time.
@@ -1510,6 +2363,34 @@ components:
       - last_price
       - position_value
       - quantity
+    Quote:
+      type: object
+      properties:
+        symbol:
+          type: string
+        last_price:
+          type: number
+          format: double
+        previous_close:
+          type: number
+          format: double
+          nullable: true
+        timestamp:
+          type: number
+          format: double
+          description: The time of the price, in Unix seconds.
+        state:
+          enum:
+          - live
+          - closed
+          - stale
+          type: string
+      required:
+      - last_price
+      - previous_close
+      - state
+      - symbol
+      - timestamp
     RefreshTokenRequest:
       type: object
       properties:
@@ -1638,6 +2519,7 @@ components:
     ServerMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticatedMessage'
+      - $ref: '#/components/schemas/OrderUpdatedMessage'
       - $ref: '#/components/schemas/PongMessage'
     Session:
       type: object
