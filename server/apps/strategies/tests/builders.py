@@ -1,4 +1,7 @@
+from apps.strategies.library.installation import read_categories
 from apps.strategies.models import Strategy
+
+TEMPLATE_IDS = [template["id"] for category in read_categories() for template in category["templates"]]
 
 
 def build_condition(**fields):
