@@ -13,8 +13,9 @@ TIME_FORMAT = "%H:%M"
 
 def build_number_messages(message: str) -> dict[str, Any]:
     """Return `error_messages` that give `message` for every way in which a number can be invalid."""
-    codes = ["required", "null", "invalid", "min_value", "max_value", "max_string_length", "overflow"]
-    return dict.fromkeys(codes, message)
+    field_messages = dict.fromkeys(["required", "null", "invalid", "max_string_length", "overflow"], message)
+    # Django's validators apply %-formatting to their messages.
+    return field_messages | dict.fromkeys(["min_value", "max_value"], message.replace("%", "%%"))
 
 
 class PercentField(serializers.FloatField):
