@@ -9,7 +9,7 @@ from numba import njit
 from engine.arrays import FloatArray, IntArray
 from engine.backtest.trades import Trades
 
-BUCKET_COUNT = 150
+BUCKET_COUNT = 120
 
 
 class Curve(NamedTuple):
@@ -50,31 +50,32 @@ def compute_equity(closes: Curve, trades: Trades, signed_multiplier: float, init
 
 def downsample_equity(equity: Curve) -> EquityCurve:
     """Keep both ends and the extremes of each of BUCKET_COUNT equal parts. The first value must be positive."""
-    extreme_indexes = find_extreme_indexes(equity.values, min(BUCKET_COUNT, len(equity.values)))
-    indexes = np.unique(np.append(extreme_indexes, (0, len(equity.values) - 1)))
+    extreme_indexes, peaks = find_extremes(equity.values, min(BUCKET_COUNT, len(equity.values)))
+    indexes, positions = np.unique(np.append(0, extreme_indexes), return_index=True)
     values = equity.values[indexes]
-    return EquityCurve(equity.timestamps[indexes], values, 100 * (1 - values / np.maximum.accumulate(values)))
+    drawdown_pcts = 100 * (1 - values / np.append(equity.values[0], peaks)[positions])
+    return EquityCurve(equity.timestamps[indexes], values, drawdown_pcts)
 
 
-@njit(cache=True, error_model="numpy")
-def find_extreme_indexes(values: FloatArray, bucket_count: int) -> IntArray:
-    """Return four indexes per bucket: its minimum, its maximum, and the peak and trough of its deepest drawdown."""
+@njit(cache=True)
+def find_extremes(values: FloatArray, bucket_count: int) -> tuple[IntArray, FloatArray]:
+    """Return the index and the running peak at each bucket's minimum, maximum, deepest drawdown and last value."""
     indexes = np.empty((bucket_count, 4), np.int64)
-    peak, peak_index = values[0], 0
+    peaks = np.empty((bucket_count, 4))
+    peak = values[0]
     for bucket in range(bucket_count):
-        minimum, maximum, lowest_ratio = np.inf, -np.inf, np.inf
-        for index in range(bucket * len(values) // bucket_count, (bucket + 1) * len(values) // bucket_count):
-            value = values[index]
-            if value > peak:
-                peak, peak_index = value, index
+        start_index, end_index = bucket * len(values) // bucket_count, (bucket + 1) * len(values) // bucket_count
+        minimum, maximum, lowest_peak_fraction = np.inf, -np.inf, np.inf
+        for index, value in enumerate(values[start_index:end_index], start_index):
+            peak = max(peak, value)
             if value < minimum:
-                minimum, minimum_index = value, index
+                minimum, indexes[bucket, 0], peaks[bucket, 0] = value, index, peak
             if value > maximum:
-                maximum, maximum_index = value, index
-            if value / peak < lowest_ratio:
-                lowest_ratio, drawdown_start_index, trough_index = value / peak, peak_index, index
-        indexes[bucket] = minimum_index, maximum_index, drawdown_start_index, trough_index
-    return indexes
+                maximum, indexes[bucket, 1], peaks[bucket, 1] = value, index, peak
+            if value < lowest_peak_fraction * peak:
+                lowest_peak_fraction, indexes[bucket, 2], peaks[bucket, 2] = value / peak, index, peak
+        indexes[bucket, 3], peaks[bucket, 3] = end_index - 1, peak
+    return indexes, peaks
 
 
 def concatenate_curves(curves: Sequence[Curve]) -> Curve:

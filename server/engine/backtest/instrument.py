@@ -1,37 +1,21 @@
 """Backtests one instrument: candles in, trades and curves out."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import NamedTuple
 
 import numpy as np
 
-from engine.arrays import BoolArray, IntArray
+from engine.arrays import IntArray
 from engine.backtest.equity import Curve, EquityCurve, compute_equity, concatenate_curves, downsample_equity
 from engine.backtest.metrics import TradeMetrics, compute_metrics
+from engine.backtest.signals import ContractHistory, evaluate_histories
 from engine.backtest.simulation import SimulationData, SimulationRules, simulate_fills
 from engine.backtest.trades import TRADE_DTYPE, CostModel, Trades, settle_trades
 from engine.calendar import TradingCalendar
-from engine.candles import Candles
-from engine.conditions import Evaluator
 from engine.ist import to_day_numbers, to_midnight_timestamps
-from engine.levels import ExitReason
 from engine.markets import Side
 from engine.rules import StrategyRules
-from engine.sessions import index_sessions
 from engine.sizing import compute_quantity
-from engine.timeframes import Timeframe
-
-
-class NoCandlesError(Exception):
-    """No contract has a candle in its traded period."""
-
-
-class ContractHistory(NamedTuple):
-    """One contract's candles. Those before `start_timestamp` only warm the indicators up."""
-
-    candles_by_timeframe: Mapping[Timeframe, Candles]
-    start_timestamp: int = 0
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -57,16 +41,12 @@ def backtest_instrument(
     rules: StrategyRules, histories: Sequence[ContractHistory], market: MarketModel
 ) -> InstrumentResult:
     """Trade each of `histories` in turn: one per contract of a dynamic future, or only one for other instruments."""
-    periods = [
-        evaluate_history(rules, history, market.calendar, follows_roll=index > 0)
-        for index, history in enumerate(select_traded_histories(histories, rules.timeframe))
-    ]
+    periods = evaluate_histories(rules, histories, market.calendar)
     trade_arrays, equity_curves, daily_curves = [], [], []
     balance = rules.capital
     skipped_entry_count = 0
     for data in periods:
-        final_exit_reason = ExitReason.RANGE_END if data is periods[-1] else ExitReason.CONTRACT_ROLL
-        trades, skipped_count = simulate_trades(rules, data, market, final_exit_reason)
+        trades, skipped_count = simulate_trades(rules, data, market, ends_with_roll=data is not periods[-1])
         signed_multiplier = float(rules.side.sign * market.costs.contract_multiplier)
         equity = compute_equity(Curve(data.timestamp, data.close), trades, signed_multiplier, balance)
         trade_arrays.append(trades)
@@ -86,46 +66,8 @@ def backtest_instrument(
     )
 
 
-def select_traded_histories(histories: Sequence[ContractHistory], timeframe: Timeframe) -> list[ContractHistory]:
-    traded_histories = [
-        history
-        for history in histories
-        if any(history.candles_by_timeframe[timeframe].timestamp[-1:] >= history.start_timestamp)
-    ]
-    if not traded_histories:
-        raise NoCandlesError
-    return traded_histories
-
-
-def evaluate_history(
-    rules: StrategyRules, history: ContractHistory, calendar: TradingCalendar, *, follows_roll: bool
-) -> SimulationData:
-    """A signal on the last warm-up candle counts only after a roll, because that candle is then inside the range."""
-    evaluator = Evaluator(history.candles_by_timeframe, rules.timeframe, calendar)
-    start_index = int(evaluator.candles.timestamp.searchsorted(history.start_timestamp))
-    candles = evaluator.candles[start_index:]
-    sessions = index_sessions(candles.timestamp, calendar)
-
-    def shift_to_next_candle(signals: BoolArray) -> BoolArray:
-        has_first_order = follows_roll and start_index > 0 and bool(signals[start_index - 1])
-        return np.append(has_first_order, signals[start_index:-1])
-
-    return SimulationData(
-        timestamp=candles.timestamp,
-        open=candles.open,
-        high=candles.high,
-        low=candles.low,
-        close=candles.close,
-        entry_orders=shift_to_next_candle(evaluator.evaluate_group(rules.entry)),
-        exit_orders=shift_to_next_candle(evaluator.evaluate_group(rules.exit)),
-        session_end_indexes=sessions.end_indexes,
-        session_open_timestamps=sessions.open_timestamps,
-        session_close_timestamps=sessions.close_timestamps,
-    )
-
-
 def simulate_trades(
-    rules: StrategyRules, data: SimulationData, market: MarketModel, final_exit_reason: ExitReason
+    rules: StrategyRules, data: SimulationData, market: MarketModel, *, ends_with_roll: bool
 ) -> tuple[Trades, int]:
     """Return the settled trades, and the number of entries skipped because their quantity was 0."""
     simulation_rules = SimulationRules(
@@ -133,7 +75,7 @@ def simulate_trades(
         sizing=rules.sizing_rules,
         timing=rules.create_timing_rules(market.cutoff_minutes),
         contract_multiplier=float(market.costs.contract_multiplier),
-        final_exit_reason=final_exit_reason,
+        ends_with_roll=ends_with_roll,
     )
     trade_buffer = np.empty(np.count_nonzero(data.entry_orders), TRADE_DTYPE)
     trade_count, skipped_count = simulate_fills(data, simulation_rules, trade_buffer)

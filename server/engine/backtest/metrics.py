@@ -10,6 +10,8 @@ from engine.levels import ExitReason
 
 FIRST_PERIOD_FRACTION = 0.7
 MIN_RELIABLE_TRADE_COUNT = 30
+# The trade fields that this module reads.
+METRIC_FIELD_NAMES = ["entry_timestamp", "exit_timestamp", "exit_reason", "gross_pnl", "charges", "slippage", "pnl"]
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)

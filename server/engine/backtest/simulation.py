@@ -40,13 +40,11 @@ class SimulationData(NamedTuple):
 
 
 class SimulationRules(NamedTuple):
-    """`final_exit_reason` closes a position that is still open on the last candle."""
-
     levels: LevelRules
     sizing: SizingRules
     timing: TimingRules
     contract_multiplier: float
-    final_exit_reason: ExitReason
+    ends_with_roll: bool
 
 
 class Exit(NamedTuple):
@@ -116,9 +114,10 @@ def find_exit(
         if data.timestamp[index] + rules.timing.candle_seconds >= square_off_timestamp:
             return Exit(index, data.close[index], ExitReason.SQUARE_OFF, levels)
 
-    is_last_candle = last_index == len(data.timestamp) - 1
-    last_reason = rules.final_exit_reason if is_last_candle else ExitReason.SQUARE_OFF
-    return Exit(last_index, data.close[last_index], last_reason, levels)
+    if last_index < len(data.timestamp) - 1:
+        return Exit(last_index, data.close[last_index], ExitReason.SQUARE_OFF, levels)
+    final_reason = ExitReason.CONTRACT_ROLL if rules.ends_with_roll else ExitReason.RANGE_END
+    return Exit(last_index, data.close[last_index], final_reason, levels)
 
 
 @njit(cache=True)
