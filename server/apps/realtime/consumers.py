@@ -1,5 +1,6 @@
 import asyncio
 import json
+from contextlib import closing
 from typing import Any
 
 from channels.db import database_sync_to_async
@@ -10,7 +11,8 @@ from apps.accounts.errors import SessionEndedError
 from apps.accounts.sessions import authenticate_access_token, get_session_group_name
 from apps.common.validation import validate_input
 from apps.common.websocket import get_user_group_name
-from apps.realtime.messages import AuthenticatedMessage, AuthenticateMessage, PongMessage
+from apps.realtime.messages import AuthenticatedMessage, AuthenticateMessage, PongMessage, SubscribeQuotesMessage
+from apps.realtime.quote_subscription import QuoteSubscription
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_BAD_MESSAGE = 4400
@@ -21,6 +23,11 @@ class AppConsumer(AsyncWebsocketConsumer):
     """The app's one WebSocket. It sends nothing until the first message has authenticated it."""
 
     is_authenticated = False
+
+    async def __call__(self, *args: Any) -> None:
+        # Channels does not call `disconnect` when the consumer ends with an error, such as a Redis outage.
+        with closing(QuoteSubscription(self.send)) as self.quote_subscription:
+            await super().__call__(*args)
 
     async def connect(self) -> None:
         self.authentication_timer = asyncio.create_task(self.close_after_authentication_timeout())
@@ -46,6 +53,8 @@ class AppConsumer(AsyncWebsocketConsumer):
             case {"type": "ping"}:
                 await self.join_groups()
                 await self.send(PongMessage({}).render_json())
+            case {"type": "subscribe_quotes"}:
+                self.quote_subscription.set_symbols(validate_input(SubscribeQuotesMessage, message)["symbols"])
             case _:
                 await self.close(CLOSE_CODE_BAD_MESSAGE)
 

@@ -2,6 +2,11 @@ from rest_framework import serializers
 
 from apps.accounts.serializers import TOKEN_MAX_LENGTH
 from apps.common.websocket import ClientMessage, MessageTypeField, ServerMessage
+from apps.market.models import MAX_SYMBOL_LENGTH
+from apps.market.serializers import QuoteSerializer
+
+MAX_SUBSCRIBED_SYMBOL_COUNT = 200
+QUOTES_MESSAGE_TYPE = "quotes"
 
 
 class AuthenticateMessage(ClientMessage):
@@ -27,3 +32,19 @@ class PongMessage(ServerMessage):
     """The reply to a ping."""
 
     type = MessageTypeField("pong")
+
+
+class SubscribeQuotesMessage(ClientMessage):
+    """Replaces the connection's symbols. Unknown symbols are ignored."""
+
+    type = MessageTypeField("subscribe_quotes")
+    symbols = serializers.ListField(
+        child=serializers.CharField(max_length=MAX_SYMBOL_LENGTH), max_length=MAX_SUBSCRIBED_SYMBOL_COUNT
+    )
+
+
+class QuotesMessage(ServerMessage):
+    """The quotes of newly subscribed symbols, and those that have changed. At most four are sent in a second."""
+
+    type = MessageTypeField(QUOTES_MESSAGE_TYPE)
+    quotes = QuoteSerializer(many=True)
