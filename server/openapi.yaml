@@ -1104,6 +1104,7 @@ components:
       oneOf:
       - $ref: '#/components/schemas/AuthenticateMessage'
       - $ref: '#/components/schemas/PingMessage'
+      - $ref: '#/components/schemas/SubscribeQuotesMessage'
     ComparatorOption:
       type: object
       properties:
@@ -2391,6 +2392,22 @@ components:
       - state
       - symbol
       - timestamp
+    QuotesMessage:
+      type: object
+      description: The quotes of newly subscribed symbols, and those that have changed.
+        At most four are sent in a second.
+      properties:
+        type:
+          enum:
+          - quotes
+          type: string
+        quotes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Quote'
+      required:
+      - quotes
+      - type
     RefreshTokenRequest:
       type: object
       properties:
@@ -2521,6 +2538,7 @@ components:
       - $ref: '#/components/schemas/AuthenticatedMessage'
       - $ref: '#/components/schemas/OrderUpdatedMessage'
       - $ref: '#/components/schemas/PongMessage'
+      - $ref: '#/components/schemas/QuotesMessage'
     Session:
       type: object
       properties:
@@ -2967,6 +2985,23 @@ components:
       - timeframe
       - trailing_stop_pct
       - when_it_fails
+    SubscribeQuotesMessage:
+      type: object
+      description: Replaces the connection's symbols. Unknown symbols are ignored.
+      properties:
+        type:
+          enum:
+          - subscribe_quotes
+          type: string
+        symbols:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          maxItems: 200
+      required:
+      - symbols
+      - type
     TemplateCategory:
       type: object
       properties:

@@ -17,3 +17,6 @@ daily_candles_stored = Signal()
 # Sent inside the transaction that multiplied the prices before `before_timestamp` by `price_ratio`.
 # instrument: Instrument, price_ratio: float, before_timestamp: int
 split_applied = Signal()
+
+# Sent after the instruments were updated from the market data source. It has no arguments.
+instruments_synced = Signal()

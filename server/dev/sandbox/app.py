@@ -3,11 +3,12 @@
 from starlette.applications import Starlette
 from starlette.routing import Mount
 
+from dev.sandbox.brokers.app import create_broker_app, create_brokers
+from dev.sandbox.brokers.environment import BROKER_SANDBOX_PATH
 from dev.sandbox.market.control import MarketControl
 from dev.sandbox.market.faults import MarketFaults
 from dev.sandbox.market.simulation import SimulatedMarket
-from dev.sandbox.market.upstox_api import UpstoxMarketApi
-from dev.sandbox.upstox_envelope import UpstoxError, render_error
+from dev.sandbox.market.upstox_api import UpstoxError, UpstoxMarketApi, build_error_response
 
 
 def create_app(market: SimulatedMarket) -> Starlette:
@@ -16,6 +17,7 @@ def create_app(market: SimulatedMarket) -> Starlette:
         routes=[
             Mount("/market/upstox", routes=UpstoxMarketApi(market, faults).get_routes()),
             Mount("/market/control", routes=MarketControl(market, faults).get_routes()),
+            Mount(BROKER_SANDBOX_PATH, create_broker_app(create_brokers(market))),
         ],
-        exception_handlers={UpstoxError: render_error},
+        exception_handlers={UpstoxError: build_error_response},
     )

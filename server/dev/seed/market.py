@@ -8,6 +8,7 @@ from django.db import transaction
 from apps.market.calendars import get_calendars
 from apps.market.candles.reading import get_last_timestamps
 from apps.market.candles.writing import store_candles
+from apps.market.events import instruments_synced
 from apps.market.models import Instrument, MarketIndex
 from apps.market.sync.calendar import store_scheduled_days
 from apps.market.sync.closes import record_official_closes
@@ -39,6 +40,7 @@ def seed_market(market: SimulatedMarket) -> int:
         # Today's master deactivates the expired contracts.
         _store_master(market.list_instruments())
         _store_sectors_and_indices()
+    instruments_synced.send(Instrument)
 
     calendars = get_calendars()
     instruments = Instrument.objects.in_bulk([entry.symbol for entry in simulated_instruments], field_name="symbol")

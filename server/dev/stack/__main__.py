@@ -39,7 +39,12 @@ def prepare_storage(*, should_reset: bool) -> None:
     call_command("migrate", verbosity=0)
     if IS_MARKET_SIMULATED:
         call_command("seed_market")
-    connections.close_all()
+
+
+def has_market_data_source() -> bool:
+    from apps.market.sync.sources import find_source  # Models can be imported only after Django is set up.
+
+    return find_source(max_wait_seconds=0) is not None
 
 
 def wait_for_port(port: int) -> None:
@@ -67,6 +72,9 @@ def main() -> int:
     os.environ.update(DJANGO_SETTINGS_MODULE="dev.settings", PYTHONUNBUFFERED="1")
     django.setup()
     prepare_storage(should_reset=arguments.reset)
+    if not has_market_data_source():
+        arguments.without.append("feed")
+    connections.close_all()
 
     supervisor = Manager()
     for name, command in get_commands().items():

@@ -2,7 +2,7 @@
 
 import sys
 
-from dev.environment import API_PORT, IS_MARKET_SIMULATED, REPOSITORY_DIRECTORY, STATE_DIRECTORY
+from dev.environment import API_PORT, REPOSITORY_DIRECTORY, STATE_DIRECTORY
 
 Command = list[str]
 
@@ -12,7 +12,7 @@ NPM_RUN = ["npm", "--prefix", str(REPOSITORY_DIRECTORY / "packages" / "app"), "r
 
 def get_commands() -> dict[str, Command]:
     """Return each process's command by name. They run in the server directory."""
-    commands = {
+    return {
         "api": [
             sys.executable,
             "-m",
@@ -25,12 +25,10 @@ def get_commands() -> dict[str, Command]:
         "backtests": get_worker_command("backtests"),
         "beat": [*CELERY, "beat", f"--schedule={STATE_DIRECTORY / 'beat-schedule'}"],
         "sandbox": [sys.executable, "-m", "dev.sandbox"],
+        "feed": [sys.executable, "manage.py", "run_feed"],
         "preview": [*NPM_RUN, "preview"],
         "metro": [*NPM_RUN, "metro"],
     }
-    if IS_MARKET_SIMULATED:
-        commands["feed"] = [sys.executable, "manage.py", "run_feed"]
-    return commands
 
 
 def get_worker_command(queue_name: str) -> Command:

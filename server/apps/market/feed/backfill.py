@@ -10,7 +10,7 @@ from apps.market.feed.subscriptions import Subscription, Subscriptions
 from apps.market.sync.history import sync_history
 from apps.market.sync.sources import SourceInstrument
 from engine.candles import Candles
-from engine.ist import to_date, to_timestamp
+from engine.ist import to_date
 from engine.timeframes import Timeframe
 from integrations.errors import RequestRejectedError
 from integrations.market_data import MarketDataSource

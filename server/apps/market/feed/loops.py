@@ -34,7 +34,9 @@ def run_loop(loop: Loop, stop_event: threading.Event) -> None:
         if has_succeeded:
             stop_event.wait(loop.interval_seconds)
         else:
-            retry_delay_seconds = min(2 * retry_delay_seconds or FIRST_RETRY_DELAY_SECONDS, loop.max_retry_delay_seconds)
+            retry_delay_seconds = min(
+                2 * retry_delay_seconds or FIRST_RETRY_DELAY_SECONDS, loop.max_retry_delay_seconds
+            )
             stop_event.wait(retry_delay_seconds * random.uniform(0.8, 1))
 
 

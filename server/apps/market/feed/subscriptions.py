@@ -1,11 +1,11 @@
 import logging
+from typing import NamedTuple
 
 from apps.market.calendars import get_calendars
 from apps.market.models import Instrument
 from apps.market.sync.sources import list_source_instruments
 from engine.calendar import TradingCalendar
 from integrations.market_data import MarketDataSource
-from typing import NamedTuple
 
 logger = logging.getLogger(__name__)
 

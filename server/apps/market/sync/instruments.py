@@ -8,6 +8,7 @@ from django.db import transaction
 from django.db.models import Exists, OuterRef
 from django.utils import timezone
 
+from apps.market.events import instruments_synced
 from apps.market.futures import format_future_name, format_future_symbol
 from apps.market.models import BrokerInstrument, Instrument
 from apps.market.sync.errors import SyncError
@@ -27,7 +28,9 @@ class InstrumentCounts(NamedTuple):
 
 
 def sync_instruments(source: MarketDataSource) -> InstrumentCounts:
-    return store_listings(source.fetch_listings(), source.broker)
+    counts = store_listings(source.fetch_listings(), source.broker)
+    instruments_synced.send(Instrument)
+    return counts
 
 
 @transaction.atomic

@@ -1,5 +1,6 @@
 """The configured market data source, and the instruments that it supplies."""
 
+import logging
 from typing import NamedTuple
 
 from django.conf import settings
@@ -16,6 +17,8 @@ from integrations.rate_limiter import RateLimiter
 from integrations.upstox.market_data import UpstoxMarketData
 from integrations.upstox.transport import UpstoxTransport
 
+logger = logging.getLogger(__name__)
+
 
 class SourceInstrument(NamedTuple):
     key: str
@@ -25,6 +28,15 @@ class SourceInstrument(NamedTuple):
 def create_source(*, max_wait_seconds: float) -> MarketDataSource:
     """Create a source whose calls wait up to `max_wait_seconds` for a rate limit, then raise `RateLimitedError`."""
     return import_string(settings.MARKET_DATA_SOURCE)(get_rate_limiter(max_wait_seconds))
+
+
+def find_source(*, max_wait_seconds: float) -> MarketDataSource | None:
+    """Return None on an installation without a source, which works on imported candles."""
+    try:
+        return create_source(max_wait_seconds=max_wait_seconds)
+    except SyncError as error:
+        logger.info("There is no market data source: %s", error)
+        return None
 
 
 def create_upstox_source(rate_limiter: RateLimiter) -> MarketDataSource:

@@ -11,6 +11,8 @@ from starlette.responses import Response
 from starlette.routing import BaseRoute, Route, WebSocketRoute
 from starlette.websockets import WebSocket
 
+from dev.sandbox.brokers.upstox import format_error
+from dev.sandbox.brokers.wire import build_response
 from dev.sandbox.market.environment import INSTRUMENTS_PATH, MARKET_DATA_TOKEN
 from dev.sandbox.market.faults import HttpFault, MarketFaults, StreamFault
 from dev.sandbox.market.history import simulate_daily_history, simulate_minute_history
@@ -18,7 +20,6 @@ from dev.sandbox.market.instruments import SimulatedInstrument
 from dev.sandbox.market.payloads import render_candles, render_holidays, render_master_row, render_timing
 from dev.sandbox.market.simulation import SimulatedMarket
 from dev.sandbox.market.upstox_stream import StreamConnection
-from dev.sandbox.upstox_envelope import UpstoxError, render_success
 from engine.markets import Exchange
 from engine.resampling import resample_candles
 from engine.timeframes import Timeframe
@@ -30,6 +31,14 @@ ERROR_BY_FAULT = {
     HttpFault.RATE_LIMITED: (HTTPStatus.TOO_MANY_REQUESTS, "UDAPI10005", "Too Many Request Sent"),
     HttpFault.SERVER_ERROR: (HTTPStatus.INTERNAL_SERVER_ERROR, "UDAPI100500", "Something went wrong"),
 }
+
+
+class UpstoxError(Exception):
+    """Its arguments are the HTTP status, Upstox's error code and the message."""
+
+
+async def build_error_response(request: Request, error: Exception) -> Response:
+    return format_error(*error.args)
 
 
 class UpstoxMarketApi:
@@ -55,13 +64,13 @@ class UpstoxMarketApi:
 
     async def get_holidays(self, request: Request) -> Response:
         self._raise_fault()
-        return render_success(render_holidays(self._market))
+        return build_response(render_holidays(self._market))
 
     async def get_timings(self, request: Request) -> Response:
         self._raise_fault()
         day = _parse_date(request.path_params["date"])
         sessions = {exchange: self._market.get_calendar(exchange).get_session(day) for exchange in Exchange}
-        return render_success([render_timing(exchange, session) for exchange, session in sessions.items() if session])
+        return build_response([render_timing(exchange, session) for exchange, session in sessions.items() if session])
 
     async def get_intraday_candles(self, request: Request) -> Response:
         instrument, timeframe = self._parse_candle_request(request)
@@ -70,7 +79,7 @@ class UpstoxMarketApi:
         candles = self._market.apply_scripted_prices(
             instrument, candles[candles.timestamp + 60 <= self._market.clock()]
         )
-        return render_success(render_candles(resample_candles(candles, timeframe, calendar)))
+        return build_response(render_candles(resample_candles(candles, timeframe, calendar)))
 
     async def get_past_candles(self, request: Request) -> Response:
         instrument, timeframe = self._parse_candle_request(request)
@@ -83,16 +92,16 @@ class UpstoxMarketApi:
         calendar = self._market.get_calendar(instrument.exchange)
         last_day = min(to_day, self._market.get_today() - timedelta(days=1))
         if timeframe is Timeframe.DAY_1:
-            return render_success(render_candles(simulate_daily_history(instrument, calendar, from_day, last_day)))
+            return build_response(render_candles(simulate_daily_history(instrument, calendar, from_day, last_day)))
         candles = simulate_minute_history(instrument, calendar, from_day, last_day)
-        return render_success(render_candles(self._market.apply_scripted_prices(instrument, candles)))
+        return build_response(render_candles(self._market.apply_scripted_prices(instrument, candles)))
 
     async def authorize_stream(self, request: Request) -> Response:
         self._authenticate_request(request)
         code = secrets.token_urlsafe()
         self._stream_codes.add(code)
         url = request.url_for("market_stream").include_query_params(code=code)
-        return render_success({"authorized_redirect_uri": str(url)})
+        return build_response({"authorized_redirect_uri": str(url)})
 
     async def serve_stream(self, websocket: WebSocket) -> None:
         code = websocket.query_params.get("code", "")
