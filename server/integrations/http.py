@@ -1,7 +1,9 @@
 """Sends one HTTP request and decides whether a failure leaves its outcome unknown. Nothing here retries."""
 
+import logging
 from collections.abc import Callable
 from http import HTTPStatus
+from http.cookiejar import CookieJar, DefaultCookiePolicy
 from typing import Any, TypeVar
 
 import httpx
@@ -18,8 +20,12 @@ CONNECTION_ERRORS = (httpx.ConnectError, httpx.ConnectTimeout, httpx.PoolTimeout
 PARSE_ERRORS = (ArithmeticError, AttributeError, LookupError, TypeError, ValueError)
 
 
-def create_http_client() -> httpx.Client:
-    return httpx.Client(timeout=TIMEOUT)
+def create_http_client(transport: httpx.BaseTransport | None = None) -> httpx.Client:
+    logging.getLogger("httpx").addFilter(_remove_query_strings)
+    # One client serves every user, so it must not keep the cookies of any of them.
+    return httpx.Client(
+        timeout=TIMEOUT, cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])), transport=transport
+    )
 
 
 def send_request(
@@ -47,6 +53,13 @@ def download_text(http_client: httpx.Client, request: httpx.Request) -> str:
         return http_client.send(request).raise_for_status().text
     except httpx.HTTPError as error:
         raise TemporaryError(f"{request.method} {request.url.path} failed: {error}") from error
+
+
+def _remove_query_strings(record: logging.LogRecord) -> bool:
+    """httpx logs each URL, and Kite's logout takes the access token in its query string."""
+    if isinstance(record.args, tuple):
+        record.args = tuple(arg.copy_with(query=None) if isinstance(arg, httpx.URL) else arg for arg in record.args)
+    return True
 
 
 def _send(http_client: httpx.Client, request: httpx.Request) -> httpx.Response:

@@ -4,16 +4,15 @@ import asyncio
 import itertools
 import threading
 from dataclasses import dataclass
-from datetime import UTC, datetime
 
 import httpx
 import pytest
 from starlette.routing import Mount, Router
 
 from apps.brokers import clients
-from apps.brokers.encryption import encrypt_token
 from apps.brokers.models import BrokerLink
 from apps.brokers.requests import BROKER_TOKEN_HEADER
+from apps.brokers.tests.builders import DISTANT_EXPIRY, create_link
 from apps.market.models import BrokerInstrument, Instrument
 from dev.sandbox.brokers.accounts import Account
 from dev.sandbox.brokers.app import create_broker_app
@@ -24,8 +23,8 @@ from dev.sandbox.brokers.kite_rows import format_identifiers
 from dev.sandbox.brokers.matching import update_account
 from dev.sandbox.market.simulation import SimulatedMarket
 from engine.markets import EXCHANGE_BY_SEGMENT, Broker
+from integrations.http import create_http_client
 
-DISTANT_EXPIRY = datetime(2100, 1, 1, tzinfo=UTC)
 SEGMENT_BY_EXCHANGE = {exchange: segment for segment, exchange in EXCHANGE_BY_SEGMENT.items()}
 
 
@@ -68,7 +67,7 @@ class BrokerSandbox:
         self.market = SimulatedMarket()
         self.brokers = {name: InProcessBroker(name, self.market) for name in Broker}
         self.requests = []
-        self.http_client = httpx.Client(transport=httpx.MockTransport(self._handle_request))
+        self.http_client = create_http_client(httpx.MockTransport(self._handle_request))
         self._transport = httpx.ASGITransport(Router([Mount(BROKER_SANDBOX_PATH, create_broker_app(self.brokers))]))
         self._account_numbers = itertools.count(1)
         self._lock = threading.Lock()
@@ -80,13 +79,7 @@ class BrokerSandbox:
         access_token = sandbox_broker.issue_token(account)
         account.token_expires_at = DISTANT_EXPIRY.timestamp()
         account.late_order_delay_seconds = 86_400
-        link = BrokerLink.objects.create(
-            user=user,
-            broker=broker,
-            broker_user_id=account.user_id,
-            encrypted_access_token=encrypt_token(access_token),
-            token_expires_at=DISTANT_EXPIRY,
-        )
+        link = create_link(user, broker, access_token, broker_user_id=account.user_id)
         return LinkedAccount(link, account, access_token, sandbox_broker)
 
     def create_instrument(self, root="RELIANCE"):
