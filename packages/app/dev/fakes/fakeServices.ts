@@ -1,0 +1,28 @@
+import type { Services } from '../../src/services/Services';
+
+import { createEmitter } from './emitter';
+import { FakeDateTimePicker, FakeWebView } from './fakeComponents';
+import { createFakeNetwork } from './fakeNetwork';
+import { createFakeTransport } from './fakeTransport';
+import { createMemoryStore } from './memoryStore';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** In-memory services, with the controls and records that tests need. */
+export function createFakeServices() {
+  const sharedTexts: string[] = [];
+  const reportedErrors: unknown[] = [];
+  const services = {
+    transport: createFakeTransport(),
+    secureStore: createMemoryStore(),
+    storage: createMemoryStore(),
+    network: createFakeNetwork(),
+    links: createEmitter<string>(),
+    crashReporter: { reportError: (error) => void reportedErrors.push(error) },
+    shareText: async (text) => void sharedTexts.push(text),
+    WebView: FakeWebView,
+    DateTimePicker: FakeDateTimePicker,
+  } satisfies Services;
+  services.network.subscribe(services.transport.setReachable);
+  return { ...services, sharedTexts, reportedErrors };
+}

@@ -1,0 +1,37 @@
+import type { Auth } from './auth';
+import type { ApiClient } from './client';
+import type { Runtime } from './runtime';
+import type { Socket } from './socket';
+import type { ServerMessage, ServerMessageOfType } from './types';
+
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) throw new Error('API hooks require a RuntimeProvider.');
+  return runtime;
+}
+
+export function useApi(): ApiClient {
+  return useRuntime().api;
+}
+
+export function useAuth(): Pick<Auth, 'signIn' | 'signOut' | 'refreshSession'> {
+  return useRuntime().auth;
+}
+
+export function useSocket(): Pick<Socket, 'send' | 'subscribe'> {
+  return useRuntime().socket;
+}
+
+/** Calls `handler` for each WebSocket message of `type` while the component is mounted. */
+export function useServerMessage<Type extends ServerMessage['type']>(
+  type: Type,
+  handler: (message: ServerMessageOfType<Type>) => void,
+): void {
+  const socket = useSocket();
+  const handleMessage = useEffectEvent(handler);
+  useEffect(() => socket.subscribe(type, (message) => handleMessage(message)), [socket, type]);
+}

@@ -1,0 +1,106 @@
+import type { Services, Unsubscribe } from '../services/Services';
+import type { Store } from '../state/Store';
+import type { Auth } from './auth';
+import type { ApiClient } from './client';
+import type { Socket } from './socket';
+
+import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'jotai';
+import { AppState } from 'react-native';
+
+import { hasNetworkAtom, isOnlineAtom } from '../state/connection';
+import { createAuth } from './auth';
+import { createApiClient } from './client';
+import { createRequestSender } from './http';
+import { restoreQueries, startPersistingQueries } from './queryPersistence';
+import { createSocket } from './socket';
+
+/** All in-memory state of one user. It is replaced at sign-out, so nothing carries over to the next user. */
+export interface Runtime {
+  services: Services;
+  store: Store;
+  queryClient: QueryClient;
+  auth: Auth;
+  api: ApiClient;
+  socket: Socket;
+}
+
+export function createRuntime(services: Services, onSessionEnd: () => void): Runtime {
+  const { transport } = services;
+  const store = createStore();
+  const queryClient = createQueryClient();
+  const auth = createAuth({ services, store, sendRequest: createRequestSender(transport, store), onSessionEnd });
+  const api = createApiClient(transport.baseUrl, auth.sendAuthorizedRequest);
+  const socket = createSocket({
+    transport,
+    store,
+    refreshSession: auth.refreshSession,
+    // The requests detect an outage, and stand in for live updates if only the WebSocket is blocked.
+    onFailure: () => refetchQueries(queryClient),
+  });
+  return { services, store, queryClient, auth, api, socket };
+}
+
+/** Loads the saved session and its cached data. Unreadable storage is reported and treated as empty. */
+export async function restoreRuntime({ services, store, queryClient, auth }: Runtime): Promise<void> {
+  try {
+    await auth.restoreSession();
+    await restoreQueries({ queryClient, storage: services.storage, store });
+  } catch (error) {
+    services.crashReporter.reportError(error);
+  }
+}
+
+/** Tracks the network, and catches up with the server whenever the connection or the app returns. */
+export function watchConnection({ services, store, queryClient, socket }: Runtime): Unsubscribe {
+  function resynchronize() {
+    socket.reconnectNow();
+    refetchQueries(queryClient);
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') resynchronize();
+  });
+  return combineUnsubscribes([
+    () => appStateSubscription.remove(),
+    services.network.subscribe((isConnected) => store.set(hasNetworkAtom, isConnected)),
+    ...[hasNetworkAtom, isOnlineAtom].map((connectionAtom) =>
+      store.sub(connectionAtom, () => {
+        if (store.get(connectionAtom)) resynchronize();
+      }),
+    ),
+  ]);
+}
+
+/** Runs the WebSocket and the offline cache of the signed-in user. */
+export function startUserSession({ services, store, queryClient, socket }: Runtime): Unsubscribe {
+  let hasConnected = false;
+  socket.start();
+  return combineUnsubscribes([
+    socket.stop,
+    startPersistingQueries({ queryClient, storage: services.storage, store }),
+    // Messages sent while the socket was down are lost.
+    socket.subscribe('authenticated', () => {
+      if (hasConnected) refetchQueries(queryClient);
+      hasConnected = true;
+    }),
+  ]);
+}
+
+function createQueryClient(): QueryClient {
+  // With the network mode 'always', an offline request fails at once. The default mode would send it later.
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+function refetchQueries(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+}
+
+function combineUnsubscribes(unsubscribes: Unsubscribe[]): Unsubscribe {
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}

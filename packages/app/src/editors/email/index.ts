@@ -1,0 +1,2 @@
+export { EmailAddressForm } from './EmailAddressForm';
+export { EmailCodeForm } from './EmailCodeForm';

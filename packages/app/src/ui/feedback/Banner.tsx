@@ -1,0 +1,44 @@
+import type { IconDefinition } from '../content/Icon';
+import type { Tone } from './tones';
+
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Touchable } from '../controls/Touchable';
+import { Row } from '../layout/Stack';
+import { getTint, SPACING, useColors } from '../theme';
+import { APPEARANCE_BY_TONE } from './tones';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconDefinition;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+  const colors = useColors();
+  const { color, icon: toneIcon } = APPEARANCE_BY_TONE[tone];
+  return (
+    <Row style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
+      <Icon icon={icon ?? toneIcon} color={color} size={14} />
+      <Text variant="caption" color="textStrong" role="alert" aria-live="polite" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable feedback="fade" onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="strong" color={color}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg },
+  message: { flex: 1, paddingVertical: SPACING.sm },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
+});

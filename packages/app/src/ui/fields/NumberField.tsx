@@ -1,0 +1,53 @@
+import type { TextFieldProps } from './TextField';
+
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { TextField } from './TextField';
+
+const MAX_TEXT_LENGTH = 15;
+// Also matches the incomplete forms of a number, such as "-" and "1.". Commas group digits.
+const NUMBER_PATTERN = /^-?[\d,]*\.?\d*$/;
+
+interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  value: number | null | undefined;
+  /** Receives null when the field is empty. */
+  onChange: (value: number | null) => void;
+  /** `isInteger` and `isSigned` choose the keypad. The form's schema checks the value. */
+  isInteger?: boolean;
+  isSigned?: boolean;
+}
+
+export function NumberField({ value = null, onChange, isInteger, isSigned, ...props }: NumberFieldProps) {
+  const [typedText, setTypedText] = useState('');
+  // The typed text, such as "0.50", stays for as long as it means `value`.
+  const text = parseNumber(typedText) === value ? typedText : String(value ?? '');
+
+  function handleChange(newText: string) {
+    if (!NUMBER_PATTERN.test(newText)) return;
+    setTypedText(newText);
+    onChange(parseNumber(newText));
+  }
+
+  return (
+    <TextField
+      value={text}
+      onChange={handleChange}
+      maxLength={MAX_TEXT_LENGTH}
+      selectTextOnFocus
+      {...getKeypadProps(isInteger, isSigned)}
+      {...props}
+    />
+  );
+}
+
+function parseNumber(text: string): number | null {
+  const number = Number.parseFloat(text.replaceAll(',', ''));
+  return Number.isNaN(number) ? null : number;
+}
+
+function getKeypadProps(isInteger = false, isSigned = false): Pick<TextFieldProps, 'inputMode' | 'keyboardType'> {
+  // No numeric keypad on iOS has a minus key.
+  if (isSigned) return { keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric' };
+  return { inputMode: isInteger ? 'numeric' : 'decimal' };
+}

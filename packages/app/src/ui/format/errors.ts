@@ -1,0 +1,5 @@
+import { UserFacingError } from '../../services/UserFacingError';
+
+export function getErrorMessage(error: unknown): string {
+  return error instanceof UserFacingError ? error.message : 'Something went wrong. Try again.';
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { Control, FieldPath, FieldPathValue, FieldValues, RefCallBack } from 'react-hook-form';
+
+import { useController } from 'react-hook-form';
+
+/** The props that connect a field component to a form. */
+export interface FieldBinding<Value> {
+  value: Value;
+  /** Accepts null, because a field can be empty until the form is validated. */
+  onChange: (value: Value | null) => void;
+  onBlur: () => void;
+  error: string | undefined;
+  /** Lets the form focus its first invalid input. */
+  inputRef: RefCallBack;
+}
+
+interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>, Output> {
+  control: Control<Values, unknown, Output>;
+  name: Name;
+  children: (field: FieldBinding<FieldPathValue<Values, Name>>) => ReactNode;
+}
+
+export function FormField<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
+  control,
+  name,
+  children: renderField,
+}: FormFieldProps<Values, Name, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, onBlur, ref: inputRef } = field;
+  return renderField({ value, onChange, onBlur, inputRef, error: findErrorMessage(fieldState.error) });
+}
+
+/** Returns the first message in a react-hook-form error, which is a tree if the field holds an object or a list. */
+export function findErrorMessage(error: unknown): string | undefined {
+  if (typeof error !== 'object' || error === null) return undefined;
+  if ('message' in error && typeof error.message === 'string') return error.message;
+  return Object.entries(error)
+    .filter(([key]) => key !== 'ref')
+    .map(([, child]) => findErrorMessage(child))
+    .find(Boolean);
+}
