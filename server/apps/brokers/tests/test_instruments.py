@@ -6,6 +6,7 @@ import pytest
 from apps.brokers import clients
 from apps.brokers.errors import BrokerInstrumentUnavailableError
 from apps.brokers.instruments import find_instruments, get_instrument_reference, sync_kite_mappings
+from apps.market.events import instruments_synced
 from apps.market.models import BrokerInstrument
 from apps.market.tests.builders import create_broker_instrument, create_future, create_instrument
 from engine.markets import Broker
@@ -28,12 +29,13 @@ def sync_master(db, monkeypatch):
 
 
 @pytest.mark.parametrize("root", ["M&M", "BAJAJ-AUTO", "USDINR", "GOLDM"])
-def test_sync_reads_the_sandbox_master(broker_sandbox, db, root):
+def test_instrument_sync_is_followed_by_kites(broker_sandbox, db, django_capture_on_commit_callbacks, root):
     instrument = broker_sandbox.create_instrument(root)
     expected_reference = get_instrument_reference(Broker.ZERODHA, instrument)
     BrokerInstrument.objects.all().delete()
 
-    sync_kite_mappings()
+    with django_capture_on_commit_callbacks(execute=True):
+        instruments_synced.send(sender=None)
 
     assert get_instrument_reference(Broker.ZERODHA, instrument) == expected_reference
 

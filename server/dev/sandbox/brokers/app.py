@@ -19,11 +19,11 @@ def create_broker_app(brokers: dict[Broker, SandboxBroker]) -> Starlette:
     kite, upstox = KiteSandbox(brokers[Broker.ZERODHA]), UpstoxSandbox(brokers[Broker.UPSTOX])
     return Starlette(
         routes=[
-            Mount("/kite", kite.create_api_app()),
-            Mount("/kite-web", kite.create_web_app()),
-            Mount("/upstox", upstox.create_api_app()),
-            Mount("/upstox-orders", upstox.create_order_app()),
-            Mount("/control", create_control_app(brokers)),
-            Route("/redirect", show_redirect_page),
+            Mount("/brokers/kite-web", kite.create_web_app()),
+            Mount("/brokers/upstox", upstox.create_api_app()),
+            Mount("/brokers/upstox-orders", upstox.create_order_app()),
+            Mount("/brokers/control", create_control_app(brokers)),
+            Route("/brokers/redirect", show_redirect_page),
+            Mount("/", kite.create_api_app()),
         ]
     )

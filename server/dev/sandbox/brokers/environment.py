@@ -4,8 +4,9 @@ from base64 import urlsafe_b64encode
 
 from dev.environment import SANDBOX_URL
 
-BROKER_SANDBOX_PATH = "/brokers"
-BROKER_SANDBOX_URL = SANDBOX_URL + BROKER_SANDBOX_PATH
+# Zerodha's own client discards the path of its base URL, so Kite's API has to be at the root. Mount this app last.
+BROKER_SANDBOX_PATH = "/"
+BROKER_SANDBOX_URL = f"{SANDBOX_URL}/brokers"
 
 API_KEY = "sandboxkey"
 API_SECRET = "sandboxsecret"
@@ -16,7 +17,7 @@ BROKER_VARIABLES = {
     "BROKER_TOKEN_KEYS": urlsafe_b64encode(b"development-only-encryption-key!").decode(),
     "KITE_API_KEY": API_KEY,
     "KITE_API_SECRET": API_SECRET,
-    "KITE_API_URL": f"{BROKER_SANDBOX_URL}/kite",
+    "KITE_API_URL": SANDBOX_URL,
     "KITE_REDIRECT_URL": REDIRECT_URL,
     "KITE_WEB_URL": f"{BROKER_SANDBOX_URL}/kite-web",
     "UPSTOX_API_KEY": API_KEY,

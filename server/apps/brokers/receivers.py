@@ -1,0 +1,11 @@
+from typing import Any
+
+from django.dispatch import receiver
+
+from apps.brokers.tasks import sync_kite_instruments
+from apps.market.events import instruments_synced
+
+
+@receiver(instruments_synced)
+def queue_kite_sync(**_: Any) -> None:
+    sync_kite_instruments.delay_on_commit()
