@@ -277,6 +277,77 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /candles:
+    get:
+      operationId: candles_retrieve
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        description: The `next_before` of the previous page.
+      - in: query
+        name: focus_end
+        schema:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+      - in: query
+        name: focus_start
+        schema:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        description: With `focus_end`, a period to load around.
+      - in: query
+        name: indicators
+        schema:
+          type: string
+          minLength: 1
+          default: '[]'
+          maxLength: 20000
+        description: A JSON array of `Operand` objects.
+      - in: query
+        name: symbol
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: tf
+        schema:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - candles
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CandlePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /conditions/describe:
     post:
       operationId: conditions_describe_create
@@ -925,6 +996,88 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /technicals:
+    get:
+      operationId: technicals_retrieve
+      parameters:
+      - in: query
+        name: symbol
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: tf
+        schema:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - technicals
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Technicals'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /technicals/overview:
+    get:
+      operationId: technicals_overview_list
+      parameters:
+      - in: query
+        name: segment
+        schema:
+          enum:
+          - equity
+          - currency_fut
+          - commodity_fut
+          type: string
+          default: equity
+          minLength: 1
+      - in: query
+        name: symbols
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 50
+        description: Replaces `segment`. Unknown, delisted and expired symbols are
+          omitted.
+      tags:
+      - technicals
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/OverviewRow'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     ApiError:
@@ -1100,6 +1253,69 @@ components:
           description: For the phone's keychain and the `X-Broker-Token` header.
       required:
       - broker_token
+    Candle:
+      type: object
+      properties:
+        timestamp:
+          type: integer
+          description: The candle's start, in Unix seconds.
+        open:
+          type: number
+          format: double
+        high:
+          type: number
+          format: double
+        low:
+          type: number
+          format: double
+        close:
+          type: number
+          format: double
+        volume:
+          type: integer
+      required:
+      - close
+      - high
+      - low
+      - open
+      - timestamp
+      - volume
+    CandlePage:
+      type: object
+      properties:
+        contract:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          description: Whose candles these are. Request older pages with its symbol.
+        as_of:
+          type: number
+          format: double
+          description: The server's time, in Unix seconds.
+        candles:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candle'
+          description: Closed candles, oldest first.
+        forming_candle:
+          allOf:
+          - $ref: '#/components/schemas/Candle'
+          nullable: true
+          description: Only on the latest page.
+        indicators:
+          type: array
+          items:
+            $ref: '#/components/schemas/IndicatorSeries'
+          description: One for each requested operand, with all its lines.
+        next_before:
+          type: integer
+          nullable: true
+      required:
+      - as_of
+      - candles
+      - contract
+      - forming_candle
+      - indicators
+      - next_before
     ClientMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticateMessage'
@@ -1127,6 +1343,28 @@ components:
       - label
       - pattern_label
       - value
+    Component:
+      type: object
+      description: One indicator of the rating. Without enough history it has no vote.
+      properties:
+        name:
+          type: string
+        value:
+          type: number
+          format: double
+          nullable: true
+        vote:
+          enum:
+          - buy
+          - neutral
+          - sell
+          - null
+          type: string
+          nullable: true
+      required:
+      - name
+      - value
+      - vote
     Condition:
       type: object
       description: A comparison of an operand with another operand or a number.
@@ -1316,6 +1554,35 @@ components:
       - lines
       - logic
       - sentence
+    GroupRating:
+      type: object
+      properties:
+        rating:
+          enum:
+          - strong_sell
+          - sell
+          - neutral
+          - buy
+          - strong_buy
+          - null
+          type: string
+          nullable: true
+        buy_count:
+          type: integer
+        neutral_count:
+          type: integer
+        sell_count:
+          type: integer
+        components:
+          type: array
+          items:
+            $ref: '#/components/schemas/Component'
+      required:
+      - buy_count
+      - components
+      - neutral_count
+      - rating
+      - sell_count
     HostedPage:
       type: object
       properties:
@@ -1421,6 +1688,28 @@ components:
       required:
       - indicators
       - name
+    IndicatorLine:
+      type: object
+      properties:
+        name:
+          type: string
+        shape:
+          enum:
+          - line
+          - histogram
+          - dots
+          type: string
+        values:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+          description: One for each candle.
+      required:
+      - name
+      - shape
+      - values
     IndicatorOutput:
       type: object
       properties:
@@ -1468,6 +1757,26 @@ components:
       - minimum
       - name
       - type
+    IndicatorSeries:
+      type: object
+      properties:
+        name:
+          type: string
+        is_overlay:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/IndicatorLine'
+        error:
+          type: string
+          nullable: true
+          description: Why the indicator has no lines on this time frame.
+      required:
+      - error
+      - is_overlay
+      - lines
+      - name
     Instrument:
       type: object
       properties:
@@ -2070,6 +2379,37 @@ components:
       - is_paper
       - order_id
       - type
+    OverviewRow:
+      type: object
+      properties:
+        instrument:
+          $ref: '#/components/schemas/Instrument'
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/Quote'
+          nullable: true
+        rating:
+          enum:
+          - strong_sell
+          - sell
+          - neutral
+          - buy
+          - strong_buy
+          - null
+          type: string
+          nullable: true
+          description: On 1D candles.
+        closes:
+          type: array
+          items:
+            type: number
+            format: double
+          description: The latest 1D closes, oldest first.
+      required:
+      - closes
+      - instrument
+      - quote
+      - rating
     PaginatedOrderList:
       type: object
       required:
@@ -3002,6 +3342,82 @@ components:
       required:
       - symbols
       - type
+    TechnicalSummary:
+      type: object
+      properties:
+        rating:
+          enum:
+          - strong_sell
+          - sell
+          - neutral
+          - buy
+          - strong_buy
+          - null
+          type: string
+          nullable: true
+        score:
+          type: number
+          format: double
+          maximum: 1
+          minimum: -1
+          nullable: true
+        oscillators:
+          $ref: '#/components/schemas/GroupRating'
+        moving_averages:
+          $ref: '#/components/schemas/GroupRating'
+      required:
+      - moving_averages
+      - oscillators
+      - rating
+      - score
+    Technicals:
+      type: object
+      properties:
+        instrument:
+          $ref: '#/components/schemas/Instrument'
+        contract:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          description: What a dynamic contract resolves to; otherwise the instrument
+            itself.
+        quote:
+          allOf:
+          - $ref: '#/components/schemas/Quote'
+          nullable: true
+        as_of:
+          type: number
+          format: double
+          description: The server's time, in Unix seconds.
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        candle_timestamp:
+          type: integer
+          nullable: true
+          description: The start of the candle that was rated.
+        summary:
+          $ref: '#/components/schemas/TechnicalSummary'
+        timeframes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimeframeRating'
+      required:
+      - as_of
+      - candle_timestamp
+      - contract
+      - instrument
+      - quote
+      - summary
+      - timeframe
+      - timeframes
     TemplateCategory:
       type: object
       properties:
@@ -3098,6 +3514,33 @@ components:
             type: string
       required:
       - operand_timeframes
+      - timeframe
+    TimeframeRating:
+      type: object
+      properties:
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        rating:
+          enum:
+          - strong_sell
+          - sell
+          - neutral
+          - buy
+          - strong_buy
+          - null
+          type: string
+          nullable: true
+      required:
+      - rating
       - timeframe
     User:
       type: object

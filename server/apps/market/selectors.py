@@ -30,7 +30,9 @@ def select_listed_instruments() -> QuerySet[Instrument]:
     return Instrument.objects.filter(is_active=True).exclude(expiry__lt=timezone.localdate())
 
 
-def search_instruments(search: str = "", segment: Segment | None = None) -> list[Instrument]:
+def search_instruments(
+    search: str = "", segment: Segment | None = None, *, is_undated: bool = False
+) -> list[Instrument]:
     """Find the instruments whose symbol or name contains every word of `search`, best match first.
 
     Among equal matches, those with candles and those in more indices come first, and a dynamic contract precedes its
@@ -42,6 +44,8 @@ def search_instruments(search: str = "", segment: Segment | None = None) -> list
     )
     if segment:
         instruments = instruments.filter(segment=segment)
+    if is_undated:
+        instruments = instruments.filter(expiry=None)
     match_rank = Case(
         When(symbol__iexact="".join(words), then=0),
         When(symbol__istartswith="".join(words), then=1),

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.technicals import views
+
+urlpatterns = [
+    path("candles", views.CandlesView.as_view()),
+    path("technicals", views.TechnicalsView.as_view()),
+    path("technicals/overview", views.OverviewView.as_view()),
+]

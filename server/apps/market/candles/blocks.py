@@ -1,14 +1,12 @@
 """Reads and writes `CandleBlock` rows."""
 
-from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Iterable
 from itertools import groupby, pairwise
 from operator import itemgetter
 
 import numpy as np
-from django.db.models import OuterRef, Q, RowRange, Subquery, Sum, Window
 
-from apps.market.candles.binary_query import fetch_binary_rows
+from apps.market.candles.binary_query import execute_binary
 from apps.market.candles.packing import FORMAT_VERSION, decode_candles, get_block_starts, pack_candles
 from apps.market.candles.series import NO_CANDLES, merge_candles
 from apps.market.models import CandleBlock, Instrument
@@ -18,57 +16,73 @@ from engine.timeframes import Timeframe
 
 BLOCKS_PER_INSERT = 200
 
+# For each instrument, the lateral subquery walks the index backwards until it has counted the warm-up.
+RANGE_SQL = """
+    SELECT requested.id, block.price_scale, block.data
+    FROM unnest(%(instrument_ids)s::bigint[]) AS requested (id),
+    LATERAL (
+        SELECT start_timestamp, price_scale, data
+        FROM market_candleblock
+        WHERE instrument_id = requested.id AND timeframe = %(timeframe)s AND start_timestamp < %(end_timestamp)s
+        AND start_timestamp >= COALESCE((
+            SELECT start_timestamp
+            FROM (
+                SELECT start_timestamp, SUM(candle_count) OVER (ORDER BY start_timestamp DESC) AS running_count
+                FROM market_candleblock
+                WHERE instrument_id = requested.id AND timeframe = %(timeframe)s
+                AND start_timestamp < %(start_timestamp)s AND last_timestamp < %(start_timestamp)s
+            ) AS earlier_block
+            WHERE running_count >= %(warm_up_count)s
+            ORDER BY start_timestamp DESC
+            LIMIT 1
+        ), 0)
+        ORDER BY start_timestamp
+    ) AS block
+    ORDER BY requested.id, block.start_timestamp
+"""
+SELECTION_SQL = """
+    SELECT instrument_id, price_scale, data
+    FROM market_candleblock
+    WHERE instrument_id = %(instrument_id)s AND timeframe = %(timeframe)s AND start_timestamp = ANY(%(block_starts)s)
+    ORDER BY start_timestamp
+"""
 
-def read_blocks(timeframe: Timeframe, condition: Q) -> dict[int, Candles]:
-    """Return the candles of the blocks that match `condition`, by instrument id."""
-    rows = fetch_binary_rows(
-        CandleBlock.objects.filter(condition, timeframe=timeframe, format_version=FORMAT_VERSION)
-        .order_by("instrument_id", "start_timestamp")
-        .values_list("instrument_id", "price_scale", "data")
+
+def read_block_range(
+    instrument_ids: Iterable[int],
+    timeframe: Timeframe,
+    *,
+    start_timestamp: int = 0,
+    end_timestamp: int,
+    warm_up_count: int = 0,
+) -> dict[int, Candles]:
+    """Read, by instrument id, the blocks that cover a time range and the `warm_up_count` candles before it."""
+    rows = execute_binary(
+        RANGE_SQL,
+        instrument_ids=list(instrument_ids),
+        timeframe=timeframe.value,
+        start_timestamp=start_timestamp,
+        end_timestamp=end_timestamp,
+        warm_up_count=warm_up_count,
     )
+    return decode_blocks(rows)
+
+
+def read_blocks_containing(instrument: Instrument, timeframe: Timeframe, timestamps: IntArray) -> Candles:
+    block_starts = np.unique(get_block_starts(timestamps, timeframe)).tolist()
+    rows = execute_binary(
+        SELECTION_SQL, instrument_id=instrument.id, timeframe=timeframe.value, block_starts=block_starts
+    )
+    return decode_blocks(rows).get(instrument.id, NO_CANDLES)
+
+
+def decode_blocks(rows: Iterable[tuple[int, int, bytes]]) -> dict[int, Candles]:
+    """Join sorted rows of instrument id, price scale and data into one series for each instrument id."""
     candles_by_id: dict[int, Candles] = {}
     for (instrument_id, price_scale), blocks in groupby(rows, key=itemgetter(0, 1)):
         candles = decode_candles(b"".join(map(itemgetter(2), blocks)), price_scale)
         candles_by_id[instrument_id] = merge_candles(candles_by_id.get(instrument_id, NO_CANDLES), candles)
     return candles_by_id
-
-
-def read_blocks_with_warm_up(
-    instrument_ids: Collection[int],
-    timeframe: Timeframe,
-    *,
-    start_timestamp: int,
-    end_timestamp: int,
-    warm_up_count: int,
-) -> dict[int, Candles]:
-    """Read the fewest blocks that cover a time range and the `warm_up_count` candles before it."""
-    first_blocks = (
-        CandleBlock.objects.filter(
-            instrument=OuterRef("id"),
-            timeframe=timeframe,
-            start_timestamp__lt=start_timestamp,
-            last_timestamp__lt=start_timestamp,
-        )
-        .annotate(running_count=Window(Sum("candle_count"), order_by="-start_timestamp", frame=RowRange(end=0)))
-        .filter(running_count__gte=warm_up_count)
-        .order_by("-start_timestamp")
-        .values("start_timestamp")
-    )
-    first_starts = Instrument.objects.filter(id__in=instrument_ids).values_list("id", Subquery(first_blocks[:1]))
-    ids_by_first_start = defaultdict(list)
-    for instrument_id, first_start in first_starts.order_by():
-        ids_by_first_start[first_start or 0].append(instrument_id)
-
-    condition = Q(pk__in=[])
-    for first_start, ids in ids_by_first_start.items():
-        condition |= Q(instrument_id__in=ids, start_timestamp__gte=first_start)
-    return read_blocks(timeframe, condition & Q(start_timestamp__lt=end_timestamp))
-
-
-def read_blocks_containing(instrument: Instrument, timeframe: Timeframe, timestamps: IntArray) -> Candles:
-    block_starts = np.unique(get_block_starts(timestamps, timeframe)).tolist()
-    condition = Q(instrument=instrument, start_timestamp__in=block_starts)
-    return read_blocks(timeframe, condition).get(instrument.id, NO_CANDLES)
 
 
 def write_blocks(instrument: Instrument, timeframe: Timeframe, candles: Candles) -> None:

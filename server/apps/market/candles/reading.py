@@ -4,10 +4,13 @@ import time
 from collections.abc import Collection, Iterable, Mapping
 from datetime import date, timedelta
 
-from django.db.models import Max
+import numpy as np
+from django.db.models import BinaryField, OuterRef, Q, Subquery
+from django.db.models.functions import Length, Substr
 
 from apps.market.calendars import get_calendar, get_calendars
-from apps.market.candles.blocks import read_blocks_with_warm_up
+from apps.market.candles.blocks import read_block_range
+from apps.market.candles.packing import RECORD_TYPE
 from apps.market.candles.recent import read_recent_candles
 from apps.market.candles.series import NO_CANDLES, count_closed_candles, merge_candles
 from apps.market.futures import resolve_contracts
@@ -80,7 +83,7 @@ def load_closed_candles(
     result: dict[int, CandlesByTimeframe] = {instrument.id: {} for instrument in instruments}
     for timeframe, warm_up_count in warm_up_counts.items():
         # One more candle is read, because the last one may not have closed.
-        packed_by_id = read_blocks_with_warm_up(
+        packed_by_id = read_block_range(
             result, timeframe, start_timestamp=start_timestamp, end_timestamp=as_of, warm_up_count=warm_up_count + 1
         )
         for instrument in instruments:
@@ -102,9 +105,33 @@ def resample_recent_candles(minute_candles: Candles, timeframe: Timeframe, calen
 
 def get_last_timestamps(instruments: Collection[Instrument], timeframe: Timeframe) -> dict[str, int]:
     """Return the start of the last stored 1m or 1D candle, by symbol. Instruments without candles are omitted."""
-    blocks = CandleBlock.objects.filter(instrument__in=instruments, timeframe=timeframe)
-    last_timestamps = dict(blocks.values_list("instrument__symbol").annotate(Max("last_timestamp")))
-    if timeframe is Timeframe.MINUTE_1:
-        rows = RecentCandle.objects.filter(instrument__in=instruments)
-        last_timestamps.update(rows.values_list("instrument__symbol").annotate(Max("timestamp")))
-    return last_timestamps
+    ranges = get_timestamp_ranges(Q(id__in=[instrument.id for instrument in instruments]), timeframe)
+    return {symbol: last_timestamp for symbol, (_, last_timestamp) in ranges.items()}
+
+
+def get_stored_date_range(instruments: Collection[Instrument], timeframe: Timeframe) -> tuple[date, date] | None:
+    """Return the dates of the earliest and latest candle of `instruments`. A dynamic one counts all its contracts."""
+    dynamic_roots = [instrument.root for instrument in instruments if instrument.is_dynamic]
+    condition = Q(id__in=[instrument.id for instrument in instruments]) | Q(root__in=dynamic_roots, is_weekly=False)
+    timestamps = [timestamp for pair in get_timestamp_ranges(condition, timeframe).values() for timestamp in pair]
+    return (to_date(min(timestamps)), to_date(max(timestamps))) if timestamps else None
+
+
+def get_timestamp_ranges(condition: Q, timeframe: Timeframe) -> dict[str, tuple[int, int]]:
+    """Return, by symbol, the first and last stored timestamp of the instruments that match `condition`."""
+    blocks = CandleBlock.objects.filter(instrument=OuterRef("id"), timeframe=timeframe).order_by("start_timestamp")
+    rows = RecentCandle.objects.filter(instrument=OuterRef("id")).order_by("timestamp").values("data")
+    edge_queries = [
+        blocks.values(record=Substr("data", 1, RECORD_TYPE.itemsize, output_field=BinaryField())),
+        blocks.reverse().values(
+            record=Substr("data", Length("data") - RECORD_TYPE.itemsize + 1, output_field=BinaryField())
+        ),
+        *([rows, rows.reverse()] if timeframe.is_intraday else []),
+    ]
+    ranges = {}
+    for symbol, *records in Instrument.objects.filter(condition).values_list(
+        "symbol", *(Subquery(query[:1]) for query in edge_queries)
+    ):
+        if timestamps := np.frombuffer(b"".join(filter(None, records)), RECORD_TYPE)["timestamp"].tolist():
+            ranges[symbol] = (min(timestamps), max(timestamps))
+    return ranges

@@ -5,14 +5,14 @@ from datetime import date
 
 import numpy as np
 from django.db import transaction
-from django.db.models import Q
 from django.utils import timezone
 
-from apps.market.calendars import get_calendar
-from apps.market.candles.blocks import read_blocks, read_blocks_containing, write_blocks
+from apps.market.calendars import get_calendar, get_calendars
+from apps.market.candles.blocks import read_blocks_containing, write_blocks
 from apps.market.candles.packing import pack_candles, unpack_candles
+from apps.market.candles.reading import load_closed_candles
 from apps.market.candles.recent import read_recent_candles, write_recent_candles
-from apps.market.candles.series import NO_CANDLES, merge_candles, replace_days, sort_unique_candles
+from apps.market.candles.series import merge_candles, replace_days, sort_unique_candles
 from apps.market.errors import CandleDataError
 from apps.market.events import split_applied
 from apps.market.models import Instrument, RecentCandle
@@ -85,14 +85,15 @@ def rebuild_derived_candles(instrument: Instrument, day: date) -> None:
 def apply_split(instrument: Instrument, *, price_ratio: float, before_timestamp: int) -> None:
     """Multiply the prices before `before_timestamp` by `price_ratio`, and divide the volumes by it."""
     lock_instrument(instrument)
-    condition = Q(instrument=instrument, start_timestamp__lt=before_timestamp)
-    daily_candles = read_blocks(Timeframe.DAY_1, condition).get(instrument.id, NO_CANDLES)
-    minute_candles = merge_candles(
-        read_blocks(Timeframe.MINUTE_1, condition).get(instrument.id, NO_CANDLES),
-        read_recent_candles([instrument], before_timestamp).get(instrument.id, NO_CANDLES),
-    )
-    for timeframe, candles in ((Timeframe.MINUTE_1, minute_candles), (Timeframe.DAY_1, daily_candles)):
-        timestamp, *prices, volume = candles[candles.timestamp < before_timestamp].columns
+    candles_by_timeframe = load_closed_candles(
+        [instrument],
+        dict.fromkeys(SOURCE_TIMEFRAMES, 0),
+        start_timestamp=0,
+        as_of=before_timestamp,
+        calendars=get_calendars([instrument.exchange]),
+    )[instrument.id]
+    for timeframe, candles in candles_by_timeframe.items():
+        timestamp, *prices, volume = candles.columns
         columns = [timestamp, *(price * price_ratio for price in prices), volume / price_ratio]
         store_candles(instrument, timeframe, Candles(*columns))
     split_applied.send(Instrument, instrument=instrument, price_ratio=price_ratio, before_timestamp=before_timestamp)

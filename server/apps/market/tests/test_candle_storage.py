@@ -4,7 +4,12 @@ import numpy as np
 import pytest
 
 from apps.market.calendars import get_calendar
-from apps.market.candles.reading import get_last_timestamps, load_candle_range, load_latest_candles
+from apps.market.candles.reading import (
+    get_last_timestamps,
+    get_stored_date_range,
+    load_candle_range,
+    load_latest_candles,
+)
 from apps.market.candles.tasks import pack_closed_days
 from apps.market.candles.writing import DERIVED_TIMEFRAMES, append_minute_candles, apply_split, store_candles
 from apps.market.errors import CandleDataError
@@ -261,3 +266,10 @@ def test_the_last_timestamp_includes_todays_rows(instrument):
     candles = store_sessions(instrument, 2)
 
     assert get_last_timestamps([instrument], MINUTE) == {"RELIANCE": candles.timestamp[-1]}
+
+
+def test_the_stored_date_range_of_a_dynamic_contract_spans_its_contracts(db):
+    store_candles(create_future(expiry=date(2024, 5, 20)), MINUTE, build_minute_candles(date(2024, 5, 2), [10]))
+    store_candles(create_future(), MINUTE, build_minute_candles(YESTERDAY, [10]))
+
+    assert get_stored_date_range([create_dynamic_contract()], Timeframe.HOUR_1) == (date(2024, 5, 2), YESTERDAY)
