@@ -60,8 +60,7 @@ def parse_holidays(rows: list[JsonObject]) -> list[ScheduledDay]:
         day = date.fromisoformat(row["date"])
         for exchange in Exchange:
             session = _find_session(row["open_exchanges"], exchange)
-            is_closed = exchange in row["closed_exchanges"] and row["holiday_type"] != "SETTLEMENT_HOLIDAY"
-            if session or is_closed:
+            if session or exchange in row["closed_exchanges"]:
                 scheduled_days.append(ScheduledDay(exchange, day, session, row["description"]))
     return scheduled_days
 

@@ -80,10 +80,11 @@ def extend_coverage(instrument: Instrument, batch: Batch) -> None:
 def _plan_batches(target: Batch, coverage: HistoryCoverage | None) -> Iterator[Batch]:
     """Yield the uncovered days of `target`, outwards from `coverage`, so that the coverage stays one range."""
     span = BATCH_SPAN_BY_TIMEFRAME[target.timeframe]
-    next_day = (coverage or target).last_day + ONE_DAY
-    while next_day <= target.last_day:
-        yield Batch(target.timeframe, next_day, min(next_day + span - ONE_DAY, target.last_day))
-        next_day += span
+    # The last covered day is fetched again, in case the source had not published it yet.
+    covered_day = (coverage or target).last_day
+    while covered_day < target.last_day:
+        yield Batch(target.timeframe, covered_day, min(covered_day + span - ONE_DAY, target.last_day))
+        covered_day += span - ONE_DAY
 
     previous_day = coverage.first_day - ONE_DAY if coverage else target.last_day
     while previous_day >= target.first_day:

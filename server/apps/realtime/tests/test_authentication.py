@@ -1,34 +1,12 @@
 import pytest
 from channels.db import database_sync_to_async
-from channels.testing import WebsocketCommunicator
 
-from apps.accounts.sessions import create_session, revoke_refresh_token
+from apps.accounts.sessions import revoke_refresh_token
 from apps.common.websocket import send_user_message
 from apps.realtime.consumers import CLOSE_CODE_BAD_MESSAGE, CLOSE_CODE_NOT_AUTHENTICATED
 from apps.realtime.messages import PongMessage
-from config.asgi import application
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-@pytest.fixture
-def tokens(user):
-    return create_session(user)
-
-
-@pytest.fixture
-async def anonymous_socket():
-    socket = WebsocketCommunicator(application, "/ws")
-    await socket.connect()
-    yield socket
-    await socket.disconnect()
-
-
-@pytest.fixture
-async def socket(anonymous_socket, tokens):
-    await anonymous_socket.send_json_to({"type": "authenticate", "access_token": tokens.access_token})
-    await anonymous_socket.receive_json_from(timeout=5)
-    return anonymous_socket
 
 
 async def receive_close_code(socket):
