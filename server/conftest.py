@@ -4,7 +4,7 @@ from rest_framework.test import APIClient
 from apps.accounts.tests.builders import create_user
 from apps.common.redis import get_redis_client
 
-pytest_plugins = ["dev.sandbox.brokers.tests.fixtures"]
+pytest_plugins = ["dev.sandbox.brokers.tests.fixtures", "dev.sandbox.market.tests.fixtures"]
 
 
 @pytest.fixture(autouse=True)
