@@ -3,6 +3,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from apps.common.validation import validate_input
 from apps.conditions.catalogue_serializers import IndicatorCatalogueSerializer
 from apps.conditions.selectors import describe_draft, get_catalogue
 from apps.conditions.serializers import ConditionDescriptionSerializer, DraftConditionSerializer
@@ -19,8 +20,6 @@ class IndicatorCatalogueView(APIView):
 class DescribeConditionView(APIView):
     @extend_schema(request=DraftConditionSerializer, responses=ConditionDescriptionSerializer)
     def post(self, request: Request) -> Response:
-        serializer = DraftConditionSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        draft = serializer.validated_data
+        draft = validate_input(DraftConditionSerializer, request.data)
         description = describe_draft(parse_condition(draft["condition"]), Timeframe(draft["timeframe"]))
         return Response(ConditionDescriptionSerializer(description).data)

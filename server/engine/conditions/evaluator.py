@@ -75,7 +75,9 @@ class Evaluator:
         return values.item(value_index) if value_index >= 0 else math.nan
 
     def _get_series(self, operand: Operand | float) -> FloatArray:
-        return self.compute_operand(operand) if isinstance(operand, Operand) else np.full(len(self.candles), operand)
+        if isinstance(operand, Operand):
+            return self.compute_operand(operand)
+        return np.broadcast_to(float(operand), len(self.candles))
 
     def _evaluate_condition(self, condition: Condition) -> BoolArray:
         upper, lower, is_inclusive, is_crossing = build_comparison(condition)

@@ -211,7 +211,8 @@ def compute_moving_median(inputs: Inputs, period: int) -> FloatArray:
     description="An average that catches up faster when the price falls.",
     parameters=[define_period(14, minimum=2)],
     is_overlay=True,
-    warm_up=lambda period: get_wilder_warm_up(period=2 * period),
+    # In a steep rise, the effective period is several times longer.
+    warm_up=lambda period: get_wilder_warm_up(period=5 * period),
 )
 def compute_mcginley_dynamic(inputs: Inputs, period: int) -> FloatArray:
     return talib.MCGD(inputs.close, period)

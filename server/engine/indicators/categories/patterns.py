@@ -100,7 +100,7 @@ def find_narrow_ranges(inputs: Inputs, period: int) -> FloatArray:
 
 def register_talib_pattern(pattern: TalibPattern) -> None:
     recognize = getattr(talib, pattern.function_name)
-    lookback = abstract.Function(pattern.function_name).lookback
+    lookback = abstract.Function(pattern.function_name).lookback  # type: ignore[attr-defined]  # Not in the stubs.
     name = pattern.key.replace("_", " ").title()
 
     @register_pattern(key=pattern.key, name=name, description=pattern.description, warm_up=lambda: lookback)

@@ -138,7 +138,7 @@ def get_session_minutes(inputs: Inputs) -> FloatArray:
 
 @CATEGORY.register(key="day_of_week", name="Day of Week", description="1 on Monday, up to 5 on Friday.")
 def compute_day_of_week(inputs: Inputs) -> FloatArray:
-    return (to_day_numbers(inputs.timestamp) + EPOCH_DATE.weekday()) % 7 + 1.0
+    return ((to_day_numbers(inputs.timestamp) + EPOCH_DATE.weekday()) % 7 + 1).astype(np.float64)
 
 
 def average_by_volume(inputs: Inputs, values: FloatArray) -> FloatArray:
