@@ -12,7 +12,7 @@ import { cancelAnimation, useAnimatedReaction, useSharedValue, withDecay } from 
 
 import { anchorViewport, panViewport, resolveViewport, zoomViewport } from '../viewport/viewport';
 import { placeCrosshair } from './crosshair';
-import { HORIZONTAL_DRAG_CONFIG } from './horizontalDrag';
+import { DRAG_THRESHOLD_RANGE_PX } from './dragThreshold';
 
 const LONG_PRESS_DURATION_MS = 250;
 
@@ -52,7 +52,9 @@ export function useChartGestures({ crosshair, frame, userViewport }: ChartState)
   );
 
   const pan = usePanGesture({
-    ...HORIZONTAL_DRAG_CONFIG,
+    activeOffsetX: DRAG_THRESHOLD_RANGE_PX,
+    failOffsetY: DRAG_THRESHOLD_RANGE_PX,
+    maxPointers: 1,
     onBegin: () => cancelAnimation(flingX),
     onActivate: clearCrosshair,
     onUpdate: (event) => panBy(event.changeX),

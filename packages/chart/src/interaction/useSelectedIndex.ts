@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 
 import { clamp } from '../viewport/clamp';
-import { HORIZONTAL_DRAG_CONFIG } from './horizontalDrag';
+import { DRAG_THRESHOLD_RANGE_PX } from './dragThreshold';
 
 /** Selects the nearest of `pointCount` evenly spaced points while a finger drags across `plotWidth`. */
 export function useSelectedIndex(
@@ -13,7 +13,9 @@ export function useSelectedIndex(
 ): { gesture: PanGesture; selectedIndex: number | null } {
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const gesture = usePanGesture({
-    ...HORIZONTAL_DRAG_CONFIG,
+    activeOffsetX: DRAG_THRESHOLD_RANGE_PX,
+    failOffsetY: DRAG_THRESHOLD_RANGE_PX,
+    maxPointers: 1,
     runOnJS: true,
     onUpdate: ({ x }) => setTouchedIndex(Math.round((x / plotWidth) * (pointCount - 1))),
     onFinalize: () => setTouchedIndex(null),
