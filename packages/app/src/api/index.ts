@@ -1,8 +1,17 @@
 export type { ApiErrorCode } from './ApiError';
+export type { Broker } from './brokers';
 export type { ApiClient } from './client';
 export type { Schemas, ServerMessageOfType } from './types';
 
 export { ApiError, hasErrorCode } from './ApiError';
+export {
+  BROKER_NAMES,
+  getBrokersQueryOptions,
+  getBrokerTokenKey,
+  isBrokerLinkError,
+  useBrokerHeaders,
+  useBrokers,
+} from './brokers';
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { PERSISTED_QUERY } from './queryPersistence';

@@ -1,6 +1,7 @@
 import type { FeatureRoutes } from '../ui';
 
 import { authRoutes } from '../features/auth/routes';
+import { brokerRoutes } from '../features/brokers/routes';
 
 /** Every feature of the app. Header buttons and banners appear in this order. */
-export const FEATURES: FeatureRoutes[] = [authRoutes];
+export const FEATURES: FeatureRoutes[] = [authRoutes, brokerRoutes];

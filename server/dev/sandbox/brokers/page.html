@@ -46,7 +46,7 @@
     $content
     <script>
       // The preview's iframe cannot observe a cross-origin navigation, so each page reports its own address.
-      parent.postMessage({ type: 'navigation', url: location.href }, '*');
+      parent.postMessage({ url: location.href }, '*');
     </script>
   </body>
 </html>
