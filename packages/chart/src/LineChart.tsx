@@ -104,6 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     height: TIME_AXIS_HEIGHT_PX,
     justifyContent: 'space-between',
+    paddingLeft: 16,
   },
   valueLabel: { paddingLeft: 6, position: 'absolute' },
 });

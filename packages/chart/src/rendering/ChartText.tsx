@@ -1,6 +1,7 @@
 import type { StyleProp, TextStyle } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
 
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -16,13 +17,14 @@ interface ChartTextProps {
   style?: StyleProp<TextStyle>;
 }
 
-export function ChartText({ children, color, style }: ChartTextProps) {
+/** Memoised because each render of a derived value blocks on a read from the UI thread. */
+export const ChartText = memo(function ChartText({ children, color, style }: ChartTextProps) {
   return (
     <Animated.Text maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER} style={[styles.text, { color }, style]}>
       {children}
     </Animated.Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { fontSize: 11, fontVariant: ['tabular-nums'], lineHeight: AXIS_TAG_HEIGHT_PX },
