@@ -17,15 +17,18 @@ export interface FieldBinding<Value> {
 interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>, Output> {
   control: Control<Values, unknown, Output>;
   name: Name;
+  /** Other fields to validate again when this one changes, which clears their outdated server errors. */
+  dependents?: NoInfer<FieldPath<Values>>[];
   children: (field: FieldBinding<FieldPathValue<Values, Name>>) => ReactNode;
 }
 
 export function FormField<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
   control,
   name,
+  dependents,
   children: renderField,
 }: FormFieldProps<Values, Name, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependents } });
   const { value, onChange, onBlur, ref: inputRef } = field;
   return renderField({ value, onChange, onBlur, inputRef, error: findErrorMessage(fieldState.error) });
 }
