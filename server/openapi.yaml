@@ -146,6 +146,203 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /backtest-rows/{row_id}:
+    get:
+      operationId: backtest_rows_retrieve
+      description: One instrument's result, with curves that are downsampled but keep
+        their extremes.
+      parameters:
+      - in: path
+        name: row_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backtest-rows
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InstrumentReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /backtest-rows/{row_id}/trades:
+    get:
+      operationId: backtest_rows_trades_list
+      description: One instrument's trades, oldest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          default: '0'
+          pattern: ^[0-9]{1,9}$
+      - in: path
+        name: row_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backtest-rows
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BacktestTradePage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /backtest-rows/{row_id}/trades/{number}:
+    get:
+      operationId: backtest_rows_trades_retrieve
+      parameters:
+      - in: path
+        name: number
+        schema:
+          type: integer
+        required: true
+      - in: path
+        name: row_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backtest-rows
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TradeReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /backtests:
+    get:
+      operationId: backtests_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - backtests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBacktestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: backtests_create
+      description: Queue a backtest of the strategy as it is now. Progress arrives
+        as `backtest_progress` messages.
+      tags:
+      - backtests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BacktestStartRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BacktestDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /backtests/{backtest_id}:
+    get:
+      operationId: backtests_retrieve
+      parameters:
+      - in: path
+        name: backtest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backtests
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BacktestDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /backtests/{backtest_id}/retry:
+    post:
+      operationId: backtests_retry_create
+      description: Queue a new backtest with the strategy copy and the settings of
+        a failed one.
+      parameters:
+      - in: path
+        name: backtest_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - backtests
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BacktestDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /broker-links:
     post:
       operationId: broker_links_create
@@ -945,6 +1142,32 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /strategies/{strategy_id}/backtest-options:
+    get:
+      operationId: strategies_backtest_options_retrieve
+      description: The limits and defaults of a new backtest.
+      parameters:
+      - in: path
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - strategies
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BacktestOptions'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /strategies/{strategy_id}/duplicate:
     post:
       operationId: strategies_duplicate_create
@@ -1091,6 +1314,7 @@ components:
           type: string
           enum:
           - account_disabled
+          - backtest_not_failed
           - bad_request
           - broker_account_in_use
           - broker_account_mismatch
@@ -1129,6 +1353,7 @@ components:
           - stop_price_crossed
           - strategy_is_draft
           - throttled
+          - too_many_backtests
           - validation_error
         message:
           type: string
@@ -1162,6 +1387,534 @@ components:
           type: string
       required:
       - type
+    Backtest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        strategy_id:
+          type: string
+          format: uuid
+        strategy_name:
+          type: string
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        slippage_pct:
+          type: number
+          format: double
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        status:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          type: string
+        failure_reason:
+          enum:
+          - ''
+          - error
+          - timeout
+          - no_data
+          type: string
+        failure_message:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        finished_at:
+          type: string
+          format: date-time
+          nullable: true
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/BacktestSummary'
+          nullable: true
+      required:
+      - broker
+      - created_at
+      - end_date
+      - failure_message
+      - failure_reason
+      - finished_at
+      - id
+      - side
+      - slippage_pct
+      - start_date
+      - started_at
+      - status
+      - strategy_id
+      - strategy_name
+      - summary
+      - timeframe
+    BacktestBreakdown:
+      type: object
+      properties:
+        charges:
+          $ref: '#/components/schemas/OrderCharges'
+        exit_reasons:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExitReasonTotal'
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/BacktestPeriod'
+          description: The first 70% and the last 30% of the covered time.
+      required:
+      - charges
+      - exit_reasons
+      - periods
+    BacktestDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        strategy_id:
+          type: string
+          format: uuid
+        strategy_name:
+          type: string
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+        slippage_pct:
+          type: number
+          format: double
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        status:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          type: string
+        failure_reason:
+          enum:
+          - ''
+          - error
+          - timeout
+          - no_data
+          type: string
+        failure_message:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        finished_at:
+          type: string
+          format: date-time
+          nullable: true
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/BacktestSummary'
+          nullable: true
+        snapshot:
+          allOf:
+          - $ref: '#/components/schemas/DescribedDefinition'
+          description: The strategy as it was tested.
+        breakdown:
+          allOf:
+          - $ref: '#/components/schemas/BacktestBreakdown'
+          nullable: true
+        pnl_curve:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurvePoint'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BacktestRow'
+      required:
+      - breakdown
+      - broker
+      - created_at
+      - end_date
+      - failure_message
+      - failure_reason
+      - finished_at
+      - id
+      - pnl_curve
+      - results
+      - side
+      - slippage_pct
+      - snapshot
+      - start_date
+      - started_at
+      - status
+      - strategy_id
+      - strategy_name
+      - summary
+      - timeframe
+    BacktestOptions:
+      type: object
+      properties:
+        strategy_name:
+          type: string
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        instrument_count:
+          type: integer
+        max_range_years:
+          type: integer
+        first_candle_date:
+          type: string
+          format: date
+          nullable: true
+        last_candle_date:
+          type: string
+          format: date
+          nullable: true
+        default_slippage_pct:
+          type: number
+          format: double
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          type: string
+        remaining_count:
+          type: integer
+          nullable: true
+          description: Today's quota; null if there is no limit.
+      required:
+      - broker
+      - default_slippage_pct
+      - first_candle_date
+      - instrument_count
+      - last_candle_date
+      - max_range_years
+      - remaining_count
+      - strategy_name
+      - timeframe
+    BacktestPeriod:
+      type: object
+      properties:
+        start_time:
+          type: string
+          format: date-time
+        end_time:
+          type: string
+          format: date-time
+        metrics:
+          $ref: '#/components/schemas/TradeMetrics'
+      required:
+      - end_time
+      - metrics
+      - start_time
+    BacktestProgressMessage:
+      type: object
+      description: Base class of the messages from the server to the app.
+      properties:
+        type:
+          enum:
+          - backtest_progress
+          type: string
+        backtest_id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - queued
+          - running
+          - done
+          - failed
+          type: string
+        symbol:
+          type: string
+          nullable: true
+          description: The instrument that has just finished, if any.
+      required:
+      - backtest_id
+      - status
+      - symbol
+      - type
+    BacktestRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        symbol:
+          type: string
+        status:
+          enum:
+          - pending
+          - done
+          - skipped
+          type: string
+        skip_message:
+          type: string
+        summary:
+          allOf:
+          - $ref: '#/components/schemas/BacktestSummary'
+          nullable: true
+      required:
+      - id
+      - skip_message
+      - status
+      - summary
+      - symbol
+    BacktestStartRequest:
+      type: object
+      properties:
+        strategy_id:
+          type: string
+          format: uuid
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          description: Inclusive.
+        slippage_pct:
+          type: number
+          format: double
+          maximum: 5
+          minimum: 0
+          default: 0.02
+      required:
+      - end_date
+      - start_date
+      - strategy_id
+    BacktestSummary:
+      type: object
+      properties:
+        pnl:
+          type: number
+          format: double
+          description: Net of charges and slippage.
+        gross_pnl:
+          type: number
+          format: double
+        charges:
+          type: number
+          format: double
+        slippage:
+          type: number
+          format: double
+        trade_count:
+          type: integer
+        win_rate_pct:
+          type: number
+          format: double
+          nullable: true
+        max_gain:
+          type: number
+          format: double
+          nullable: true
+        max_loss:
+          type: number
+          format: double
+          nullable: true
+        average_win:
+          type: number
+          format: double
+          nullable: true
+        average_loss:
+          type: number
+          format: double
+          nullable: true
+        profit_factor:
+          type: number
+          format: double
+          nullable: true
+        longest_winning_streak:
+          type: integer
+        longest_losing_streak:
+          type: integer
+        has_too_few_trades:
+          type: boolean
+          readOnly: true
+        capital:
+          type: number
+          format: double
+          description: Each tested instrument has the strategy's full capital.
+        return_pct:
+          type: number
+          format: double
+          readOnly: true
+        max_drawdown_pct:
+          type: number
+          format: double
+          description: Over several instruments, that of the worst one.
+        buy_and_hold_pnl:
+          type: number
+          format: double
+        skipped_entry_count:
+          type: integer
+          description: Entries whose quantity was 0.
+        first_candle_time:
+          type: string
+          format: date-time
+        last_candle_time:
+          type: string
+          format: date-time
+      required:
+      - average_loss
+      - average_win
+      - buy_and_hold_pnl
+      - capital
+      - charges
+      - first_candle_time
+      - gross_pnl
+      - has_too_few_trades
+      - last_candle_time
+      - longest_losing_streak
+      - longest_winning_streak
+      - max_drawdown_pct
+      - max_gain
+      - max_loss
+      - pnl
+      - profit_factor
+      - return_pct
+      - skipped_entry_count
+      - slippage
+      - trade_count
+      - win_rate_pct
+    BacktestTrade:
+      type: object
+      properties:
+        number:
+          type: integer
+          description: Counts an instrument's trades from 1.
+        entry_time:
+          type: string
+          format: date-time
+        exit_time:
+          type: string
+          format: date-time
+        entry_price:
+          type: number
+          format: double
+        exit_price:
+          type: number
+          format: double
+        stop_price:
+          type: number
+          format: double
+          description: The stop at the exit, after any trailing.
+        target_price:
+          type: number
+          format: double
+        quantity:
+          type: integer
+        exit_reason:
+          enum:
+          - exit_condition
+          - stop_loss
+          - trailing_stop
+          - target
+          - square_off
+          - contract_roll
+          - range_end
+          type: string
+        gross_pnl:
+          type: number
+          format: double
+        charges:
+          type: number
+          format: double
+        slippage:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+      required:
+      - charges
+      - entry_price
+      - entry_time
+      - exit_price
+      - exit_reason
+      - exit_time
+      - gross_pnl
+      - number
+      - pnl
+      - quantity
+      - slippage
+      - stop_price
+      - target_price
+    BacktestTradePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BacktestTrade'
+        next_cursor:
+          type: string
+          nullable: true
+      required:
+      - next_cursor
+      - results
     BrokerChoiceRequest:
       type: object
       properties:
@@ -1478,6 +2231,152 @@ components:
       - comparator
       - left
       - right
+    CurvePoint:
+      type: object
+      properties:
+        timestamp:
+          type: integer
+          description: Unix seconds.
+        value:
+          type: number
+          format: double
+      required:
+      - timestamp
+      - value
+    DescribedDefinition:
+      type: object
+      description: A definition with the sentences of its conditions. It also reads
+        a snapshot.
+      properties:
+        name:
+          type: string
+          readOnly: true
+        mode:
+          enum:
+          - basic
+          - advanced
+          type: string
+          readOnly: true
+        instruments:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          readOnly: true
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        holding_mode:
+          enum:
+          - intraday
+          - overnight
+          type: string
+          readOnly: true
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        exit:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        stop_loss_pct:
+          type: number
+          format: double
+          readOnly: true
+        target_pct:
+          type: number
+          format: double
+          readOnly: true
+        trailing_stop_pct:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        sizing:
+          enum:
+          - fixed_qty
+          - capital_pct
+          - risk_pct
+          type: string
+          readOnly: true
+        sizing_value:
+          type: number
+          format: double
+          readOnly: true
+          nullable: true
+        quantity:
+          type: integer
+          readOnly: true
+          nullable: true
+        capital:
+          type: number
+          format: double
+          readOnly: true
+        max_trades_per_day:
+          type: integer
+          readOnly: true
+          nullable: true
+        entry_start_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        entry_end_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        square_off_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        entry_description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        exit_description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+      required:
+      - capital
+      - entry
+      - entry_description
+      - entry_end_time
+      - entry_start_time
+      - exit
+      - exit_description
+      - holding_mode
+      - instruments
+      - max_trades_per_day
+      - mode
+      - name
+      - quantity
+      - side
+      - sizing
+      - sizing_value
+      - square_off_time
+      - stop_loss_pct
+      - target_pct
+      - timeframe
+      - trailing_stop_pct
     DraftConditionRequest:
       type: object
       properties:
@@ -1522,6 +2421,28 @@ components:
       required:
       - code
       - email
+    ExitReasonTotal:
+      type: object
+      properties:
+        exit_reason:
+          enum:
+          - exit_condition
+          - stop_loss
+          - trailing_stop
+          - target
+          - square_off
+          - contract_roll
+          - range_end
+          type: string
+        trade_count:
+          type: integer
+        pnl:
+          type: number
+          format: double
+      required:
+      - exit_reason
+      - pnl
+      - trade_count
     Funds:
       type: object
       properties:
@@ -1859,6 +2780,40 @@ components:
       - kind
       - member_count
       - name
+    InstrumentReport:
+      type: object
+      properties:
+        backtest:
+          $ref: '#/components/schemas/Backtest'
+        symbol:
+          type: string
+        segment:
+          enum:
+          - equity
+          - currency_fut
+          - commodity_fut
+          type: string
+        summary:
+          $ref: '#/components/schemas/BacktestSummary'
+        breakdown:
+          $ref: '#/components/schemas/BacktestBreakdown'
+        equity:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurvePoint'
+        drawdown:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurvePoint'
+          description: 'The change from the previous peak, in percent: 0 or less.'
+      required:
+      - backtest
+      - breakdown
+      - drawdown
+      - equity
+      - segment
+      - summary
+      - symbol
     LoginGrantRequest:
       type: object
       properties:
@@ -2410,6 +3365,19 @@ components:
       - instrument
       - quote
       - rating
+    PaginatedBacktestList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Backtest'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedOrderList:
       type: object
       required:
@@ -2876,6 +3844,7 @@ components:
     ServerMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticatedMessage'
+      - $ref: '#/components/schemas/BacktestProgressMessage'
       - $ref: '#/components/schemas/OrderUpdatedMessage'
       - $ref: '#/components/schemas/PongMessage'
       - $ref: '#/components/schemas/QuotesMessage'
@@ -3542,6 +4511,100 @@ components:
       required:
       - rating
       - timeframe
+    TradeMetrics:
+      type: object
+      properties:
+        pnl:
+          type: number
+          format: double
+          description: Net of charges and slippage.
+        gross_pnl:
+          type: number
+          format: double
+        charges:
+          type: number
+          format: double
+        slippage:
+          type: number
+          format: double
+        trade_count:
+          type: integer
+        win_rate_pct:
+          type: number
+          format: double
+          nullable: true
+        max_gain:
+          type: number
+          format: double
+          nullable: true
+        max_loss:
+          type: number
+          format: double
+          nullable: true
+        average_win:
+          type: number
+          format: double
+          nullable: true
+        average_loss:
+          type: number
+          format: double
+          nullable: true
+        profit_factor:
+          type: number
+          format: double
+          nullable: true
+        longest_winning_streak:
+          type: integer
+        longest_losing_streak:
+          type: integer
+        has_too_few_trades:
+          type: boolean
+          readOnly: true
+      required:
+      - average_loss
+      - average_win
+      - charges
+      - gross_pnl
+      - has_too_few_trades
+      - longest_losing_streak
+      - longest_winning_streak
+      - max_gain
+      - max_loss
+      - pnl
+      - profit_factor
+      - slippage
+      - trade_count
+      - win_rate_pct
+    TradeReport:
+      type: object
+      properties:
+        backtest:
+          $ref: '#/components/schemas/Backtest'
+        symbol:
+          type: string
+          description: For a dynamic contract, the contract that was traded.
+        segment:
+          enum:
+          - equity
+          - currency_fut
+          - commodity_fut
+          type: string
+        trade:
+          $ref: '#/components/schemas/BacktestTrade'
+        charges:
+          $ref: '#/components/schemas/OrderCharges'
+        operands:
+          type: array
+          items:
+            $ref: '#/components/schemas/Operand'
+          description: The strategy's indicators, for the chart.
+      required:
+      - backtest
+      - charges
+      - operands
+      - segment
+      - symbol
+      - trade
     User:
       type: object
       properties:

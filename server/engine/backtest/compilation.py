@@ -20,7 +20,7 @@ MINIMAL_STRATEGY = {
 
 
 def compile_backtest() -> None:
-    """Backtest one candle, so that numba compiles the loops, or loads them from its cache, ahead of the first request."""
+    """Backtest one candle, so that numba compiles the loops, or loads them from its cache, before any request."""
     rules = parse_strategy_rules(MINIMAL_STRATEGY)
     history = ContractHistory({rules.timeframe: Candles.from_rows([(0, 1, 1, 1, 1, 1)])})
     market = MarketModel(calendar=TradingCalendar(Exchange.NSE), cutoff_minutes=0, costs=CostModel())

@@ -34,17 +34,17 @@ def compute_equity(closes: Curve, trades: Trades, signed_multiplier: float, init
     """Return the equity at each close. A trade's costs are deducted on the candle of its exit."""
     equity = np.empty(len(closes.values))
     balance = initial_equity
-    index = 0
+    previous_exit_index = 0
     for trade in trades:
-        unit_count = signed_multiplier * trade["quantity"]
-        while closes.timestamps[index] < trade["entry_timestamp"]:
-            equity[index] = balance
-            index += 1
-        while closes.timestamps[index] < trade["exit_timestamp"]:
-            equity[index] = balance + unit_count * (closes.values[index] - trade["entry_price"])
-            index += 1
+        entry_index = np.searchsorted(closes.timestamps, trade["entry_timestamp"])
+        exit_index = np.searchsorted(closes.timestamps, trade["exit_timestamp"])
+        unit_count, entry_price = signed_multiplier * trade["quantity"], trade["entry_price"]
+        equity[previous_exit_index:entry_index] = balance
+        for index in range(entry_index, exit_index):
+            equity[index] = balance + unit_count * (closes.values[index] - entry_price)
         balance += trade["pnl"]
-    equity[index:] = balance
+        previous_exit_index = exit_index
+    equity[previous_exit_index:] = balance
     return equity
 
 

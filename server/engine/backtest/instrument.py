@@ -35,13 +35,14 @@ class InstrumentResult:
     daily_pnl: Curve
     buy_and_hold_pnl: float
     skipped_entry_count: int
+    has_enough_history: bool
 
 
 def backtest_instrument(
     rules: StrategyRules, histories: Sequence[ContractHistory], market: MarketModel
 ) -> InstrumentResult:
     """Trade each of `histories` in turn: one per contract of a dynamic future, or only one for other instruments."""
-    periods = evaluate_histories(rules, histories, market.calendar)
+    periods, has_enough_history = evaluate_histories(rules, histories, market.calendar)
     trade_arrays, equity_curves, daily_curves = [], [], []
     balance = rules.capital
     skipped_entry_count = 0
@@ -63,6 +64,7 @@ def backtest_instrument(
         daily_pnl=concatenate_curves(daily_curves),
         buy_and_hold_pnl=compute_buy_and_hold_pnl(rules, periods, market.costs),
         skipped_entry_count=skipped_entry_count,
+        has_enough_history=has_enough_history,
     )
 
 

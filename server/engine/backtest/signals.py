@@ -19,10 +19,6 @@ class NoCandlesError(Exception):
     """No contract has a candle in its traded period."""
 
 
-class InsufficientHistoryError(Exception):
-    """There is no entry signal, and an entry operand is undefined on every candle."""
-
-
 class ContractHistory(NamedTuple):
     """One contract's candles. Those before `start_timestamp` only warm the indicators up."""
 
@@ -32,8 +28,11 @@ class ContractHistory(NamedTuple):
 
 def evaluate_histories(
     rules: StrategyRules, histories: Sequence[ContractHistory], calendar: TradingCalendar
-) -> list[SimulationData]:
-    """Return one period for each history that has candles after its warm-up."""
+) -> tuple[list[SimulationData], bool]:
+    """Return one period for each history that has candles after its warm-up, and whether the history is long enough.
+
+    It is too short if there is no entry signal and an entry operand is undefined on every candle.
+    """
     periods: list[SimulationData] = []
     has_enough_history = False
     for history in histories:
@@ -46,9 +45,7 @@ def evaluate_histories(
             has_enough_history = True
     if not periods:
         raise NoCandlesError
-    if not has_enough_history:
-        raise InsufficientHistoryError
-    return periods
+    return periods, has_enough_history
 
 
 def evaluate_period(

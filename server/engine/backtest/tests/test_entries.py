@@ -3,7 +3,7 @@ from datetime import time
 import pytest
 
 from engine.backtest.instrument import backtest_instrument
-from engine.backtest.signals import InsufficientHistoryError, NoCandlesError
+from engine.backtest.signals import NoCandlesError
 from engine.backtest.tests.builders import (
     MONDAY,
     build_group,
@@ -86,6 +86,5 @@ def test_history_without_candles_is_refused():
         run_table([])
 
 
-def test_history_shorter_than_an_entry_indicator_is_refused():
-    with pytest.raises(InsufficientHistoryError):
-        run_table(["100", "101"], entry=CLOSE_ABOVE_SMA)
+def test_history_shorter_than_an_entry_indicator_is_reported():
+    assert not run_table(["100", "101"], entry=CLOSE_ABOVE_SMA).has_enough_history
