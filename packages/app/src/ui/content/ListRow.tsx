@@ -19,11 +19,13 @@ interface ListRowProps {
   children?: ReactNode;
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** Makes a pressable row a checkbox for screen readers. */
+  isChecked?: boolean;
   accessibilityLabel?: string;
   onPress?: () => void;
 }
 
-export function ListRow({ isDisabled, accessibilityLabel, onPress, ...contentProps }: ListRowProps) {
+export function ListRow({ isDisabled, isChecked, accessibilityLabel, onPress, ...contentProps }: ListRowProps) {
   const styles = useStyles();
   const content = <ListRowContent {...contentProps} />;
   if (!onPress) {
@@ -34,7 +36,14 @@ export function ListRow({ isDisabled, accessibilityLabel, onPress, ...contentPro
     );
   }
   return (
-    <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

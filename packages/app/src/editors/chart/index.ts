@@ -1,0 +1,5 @@
+export type { ChartData } from './chartData';
+
+export { applyQuote } from './chartData';
+export { getRefreshDelay } from './refreshDelay';
+export { useChartData } from './useChartData';
