@@ -38,7 +38,7 @@ templates:
     summary: Buys a new yearly high and follows it with a rising stop.
     how_it_works: >-
       At a new high for the year, no recent buyer is waiting to sell at break-even. This buys a close above the highest
-      price of the previous 250 sessions. The stop then follows 8% below the highest price since you bought.
+      price of the previous 52 weeks. The stop then follows 8% below the highest price since you bought.
     when_it_fails: >-
       You always buy at the year's highest price. Near the end of a bull market, many stocks make one last high and
       fall together.
@@ -50,7 +50,7 @@ templates:
       conditions:
         - left: { key: close }
           comparator: crosses_above
-          right: { key: highest, params: { period: 250 }, offset: 1 }
+          right: { key: week_52, output: high }
     stop_loss_pct: 8
     target_pct: 40
     trailing_stop_pct: 8
