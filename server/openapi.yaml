@@ -2553,9 +2553,13 @@ components:
           type: boolean
         is_cumulative:
           type: boolean
+        is_candle_field:
+          type: boolean
+          readOnly: true
       required:
       - default_source
       - description
+      - is_candle_field
       - is_cumulative
       - is_overlay
       - is_pattern
@@ -2573,6 +2577,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/IndicatorCategory'
+        popular_keys:
+          type: array
+          items:
+            type: string
         comparators:
           type: array
           items:
@@ -2595,6 +2603,7 @@ components:
       - constant
       - max_condition_count
       - offset
+      - popular_keys
       - scale_factor
       - timeframes
     IndicatorCategory:

@@ -3,7 +3,7 @@ from rest_framework import serializers
 
 from apps.common.choices import get_enum_choices
 from engine.conditions import Comparator
-from engine.indicators import Parameter, Plot
+from engine.indicators import CANDLE_FIELD_KEYS, Indicator, Parameter, Plot
 from engine.timeframes import Timeframe
 
 
@@ -40,6 +40,10 @@ class IndicatorSerializer(serializers.Serializer):
     is_overlay = serializers.BooleanField(help_text="Whether a chart draws it over the candles instead of in a pane.")
     is_pattern = serializers.BooleanField()
     is_cumulative = serializers.BooleanField()
+    is_candle_field = serializers.SerializerMethodField()
+
+    def get_is_candle_field(self, indicator: Indicator) -> bool:
+        return indicator.key in CANDLE_FIELD_KEYS
 
 
 class IndicatorCategorySerializer(serializers.Serializer):
@@ -61,6 +65,7 @@ class IndicatorCatalogueSerializer(serializers.Serializer):
     """Everything that the condition editor offers."""
 
     categories = IndicatorCategorySerializer(many=True)
+    popular_keys = serializers.ListField(child=serializers.CharField())
     comparators = ComparatorOptionSerializer(many=True)
     timeframes = TimeframeOptionSerializer(many=True)
     offset = IndicatorParameterSerializer()

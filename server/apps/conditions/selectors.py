@@ -4,13 +4,14 @@ from engine.conditions import Condition, ConditionError, validate_condition
 from engine.conditions.parsing import CONSTANT, MAX_CONDITION_COUNT, OFFSET, SCALE_FACTOR
 from engine.conditions.sentences import COMPARATOR_LABELS, PATTERN_COMPARATOR_LABELS, build_sentence_parts
 from engine.conditions.validation import list_operand_timeframes
-from engine.indicators import CATEGORIES
+from engine.indicators import CATEGORIES, POPULAR_KEYS
 from engine.timeframes import Timeframe
 
 
 def get_catalogue() -> dict[str, Any]:
     return {
         "categories": CATEGORIES,
+        "popular_keys": POPULAR_KEYS,
         "comparators": [
             {"value": comparator, "label": label, "pattern_label": PATTERN_COMPARATOR_LABELS.get(comparator)}
             for comparator, label in COMPARATOR_LABELS.items()

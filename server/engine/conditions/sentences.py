@@ -50,7 +50,10 @@ def describe_condition(condition: Condition) -> str:
 def build_sentence_parts(condition: Condition) -> SentenceParts:
     left, comparator, right = condition
     if left.indicator.is_pattern and right == 0 and comparator in PATTERN_COMPARATOR_LABELS:
-        return SentenceParts(describe_operand(left), PATTERN_COMPARATOR_LABELS[comparator], None)
+        label = PATTERN_COMPARATOR_LABELS[comparator]
+        if left.offset:
+            label = f"was {label.removeprefix('is ')} {describe_offset(left.offset)}"
+        return SentenceParts(describe_operand(left._replace(offset=0)), label, None)
     right_label = describe_operand(right) if isinstance(right, Operand) else format_number(right)
     return SentenceParts(describe_operand(left), COMPARATOR_LABELS[comparator], right_label)
 
@@ -74,8 +77,12 @@ def describe_operand(operand: Operand) -> str:
         source_label = describe_operand(operand.source)
         words.append(f"of ({source_label})" if operand.source.offset else f"of {source_label}")
     if operand.offset:
-        words.append("1 candle ago" if operand.offset == 1 else f"{operand.offset} candles ago")
+        words.append(describe_offset(operand.offset))
     return " ".join(words)
+
+
+def describe_offset(offset: int) -> str:
+    return "1 candle ago" if offset == 1 else f"{offset} candles ago"
 
 
 def format_number(value: float) -> str:

@@ -1,4 +1,4 @@
-from engine.indicators.catalogue import CANDLE_FIELD_KEYS, CATEGORIES, INDICATORS
+from engine.indicators.catalogue import CANDLE_FIELD_KEYS, CATEGORIES, INDICATORS, POPULAR_KEYS
 from engine.indicators.definition import Category, Indicator, Output, Parameter, Plot
 from engine.indicators.inputs import Inputs
 
@@ -6,6 +6,7 @@ __all__ = [
     "CANDLE_FIELD_KEYS",
     "CATEGORIES",
     "INDICATORS",
+    "POPULAR_KEYS",
     "Category",
     "Indicator",
     "Inputs",

@@ -15,6 +15,25 @@ from engine.indicators.categories import (
 
 CANDLE_FIELD_KEYS = frozenset({"open", "high", "low", "close", "volume"})
 
+# The indicator picker shows these first.
+POPULAR_KEYS = (
+    "close",
+    "ema",
+    "sma",
+    "rsi",
+    "macd",
+    "supertrend",
+    "vwap",
+    "bollinger",
+    "volume",
+    "previous_day",
+    "opening_range",
+    "cpr",
+    "adx",
+    "stochastic",
+    "atr",
+)
+
 CATEGORIES = (
     price.CATEGORY,
     moving_averages.CATEGORY,

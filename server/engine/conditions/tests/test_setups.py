@@ -28,7 +28,7 @@ CONDITIONS_BY_SENTENCE = {
         build_condition_json("rsi", "crosses_above", build_operand_json("sma", period=9, source={"key": "rsi"}))
     ],
     "Close is above 52-Week High": [build_condition_json("close", ">", "week_52")],
-    "Narrow Range(7) 1 candle ago is formed and Close is above High 1 candle ago": [
+    "Narrow Range(7) was formed 1 candle ago and Close is above High 1 candle ago": [
         build_condition_json(build_operand_json("narrow_range", offset=1), ">", 0),
         build_condition_json("close", ">", build_operand_json("high", offset=1)),
     ],
