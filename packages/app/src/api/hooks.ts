@@ -1,5 +1,6 @@
 import type { Auth } from './auth';
 import type { ApiClient } from './client';
+import type { QuoteSubscriptions } from './quoteSubscriptions';
 import type { Runtime } from './runtime';
 import type { Socket } from './socket';
 import type { ServerMessage, ServerMessageOfType } from './types';
@@ -24,6 +25,10 @@ export function useAuth(): Pick<Auth, 'signIn' | 'signOut' | 'refreshSession'> {
 
 export function useSocket(): Pick<Socket, 'send' | 'subscribe'> {
   return useRuntime().socket;
+}
+
+export function useQuoteSubscriptions(): QuoteSubscriptions {
+  return useRuntime().quoteSubscriptions;
 }
 
 /** Calls `handler` for each WebSocket message of `type` while the component is mounted. */

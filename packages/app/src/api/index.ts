@@ -1,6 +1,7 @@
 export type { ApiErrorCode } from './ApiError';
 export type { Broker } from './brokers';
 export type { ApiClient } from './client';
+export type { Quote } from './quoteSubscriptions';
 export type { Schemas, ServerMessageOfType } from './types';
 
 export { ApiError, hasErrorCode } from './ApiError';
@@ -15,3 +16,4 @@ export {
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { PERSISTED_QUERY } from './queryPersistence';
+export { useLiveQuote } from './useLiveQuote';

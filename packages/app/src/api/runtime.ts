@@ -2,6 +2,7 @@ import type { Services, Unsubscribe } from '../services/Services';
 import type { Store } from '../state/Store';
 import type { Auth } from './auth';
 import type { ApiClient } from './client';
+import type { QuoteSubscriptions } from './quoteSubscriptions';
 import type { Socket } from './socket';
 
 import { QueryClient } from '@tanstack/react-query';
@@ -13,6 +14,7 @@ import { createAuth } from './auth';
 import { createApiClient } from './client';
 import { createRequestSender } from './http';
 import { restoreQueries, startPersistingQueries } from './queryPersistence';
+import { createQuoteSubscriptions } from './quoteSubscriptions';
 import { createSocket } from './socket';
 
 /** All in-memory state of one user. It is replaced at sign-out, so nothing carries over to the next user. */
@@ -23,6 +25,7 @@ export interface Runtime {
   auth: Auth;
   api: ApiClient;
   socket: Socket;
+  quoteSubscriptions: QuoteSubscriptions;
 }
 
 export function createRuntime(services: Services, onSessionEnd: () => void): Runtime {
@@ -38,7 +41,7 @@ export function createRuntime(services: Services, onSessionEnd: () => void): Run
     // The requests detect an outage, and stand in for live updates if only the WebSocket is blocked.
     onFailure: () => refetchQueries(queryClient),
   });
-  return { services, store, queryClient, auth, api, socket };
+  return { services, store, queryClient, auth, api, socket, quoteSubscriptions: createQuoteSubscriptions(socket) };
 }
 
 /** Loads the saved session and its cached data. Unreadable storage is reported and treated as empty. */
