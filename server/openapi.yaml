@@ -4600,6 +4600,8 @@ components:
           type: string
         trade:
           $ref: '#/components/schemas/BacktestTrade'
+        trade_count:
+          type: integer
         charges:
           $ref: '#/components/schemas/OrderCharges'
         operands:
@@ -4614,6 +4616,7 @@ components:
       - segment
       - symbol
       - trade
+      - trade_count
     User:
       type: object
       properties:

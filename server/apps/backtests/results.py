@@ -8,7 +8,8 @@ from apps.backtests.storage import load_equity, load_trades
 from apps.strategies.snapshots import parse_snapshot
 from engine.backtest.trades import Trades
 from engine.charges import Charges
-from engine.conditions import serialize_operand
+from engine.conditions import Operand, build_operand, serialize_operand
+from engine.indicators import CANDLE_FIELD_KEYS
 
 TRADE_PAGE_SIZE = 100
 
@@ -37,13 +38,18 @@ def load_trade_report(row: BacktestRow, number: int) -> JsonObject:
         raise Http404
     [trade] = build_trade_records(trades[number - 1 : number], first_number=number)
     started_contracts = [item for item in row.contracts if item["start_timestamp"] <= trade["entry_timestamp"]]
+    operands = parse_snapshot(row.backtest.snapshot).rules.operands
     return {
         "row": row,
         "symbol": started_contracts[-1]["symbol"],
         "trade": trade,
         "charges": Charges(*(trade[name] for name in Charges._fields)),
-        "operands": [serialize_operand(operand) for operand in parse_snapshot(row.backtest.snapshot).rules.operands],
+        "operands": [serialize_operand(operand) for operand in operands if not is_drawn_by_candles(operand)],
     }
+
+
+def is_drawn_by_candles(operand: Operand) -> bool:
+    return operand.key in CANDLE_FIELD_KEYS and operand._replace(offset=0) == build_operand(operand.key)
 
 
 def build_trade_records(trades: Trades, first_number: int = 1) -> list[JsonObject]:

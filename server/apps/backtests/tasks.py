@@ -22,7 +22,7 @@ def compile_engine(**_: Any) -> None:
     compile_backtest()
 
 
-@shared_task(queue="backtests", soft_time_limit=120, time_limit=150)
+@shared_task(soft_time_limit=120, time_limit=150)
 def process_pending_rows() -> None:
     """Work on the queue of all backtests. The task names none, because `work_queue` decides the order."""
     deadline = time.monotonic() + TIME_SLICE_SECONDS

@@ -13,8 +13,12 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TIMEZONE = TIME_ZONE
 
-# Long tasks name the `backtests` queue, so that they never delay an alert.
+# Long tasks are routed to the `backtests` queue, so that they never delay an alert.
 CELERY_TASK_DEFAULT_QUEUE = "live"
+CELERY_TASK_ROUTES = {
+    "apps.backtests.tasks.process_pending_rows": {"queue": "backtests"},
+    "apps.market.sync.tasks.*": {"queue": "backtests"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 
 # Every task is idempotent, so a task whose worker died is delivered again.

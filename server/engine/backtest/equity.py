@@ -10,6 +10,7 @@ from engine.arrays import FloatArray, IntArray
 from engine.backtest.trades import Trades
 
 BUCKET_COUNT = 120
+POINTS_PER_BUCKET = 4
 
 
 class Curve(NamedTuple):
@@ -49,22 +50,29 @@ def compute_equity(closes: Curve, trades: Trades, signed_multiplier: float, init
 
 
 def downsample_equity(equity: Curve) -> EquityCurve:
-    """Keep both ends and the extremes of each of BUCKET_COUNT equal parts. The first value must be positive."""
-    extreme_indexes, peaks = find_extremes(equity.values, min(BUCKET_COUNT, len(equity.values)))
-    indexes, positions = np.unique(np.append(0, extreme_indexes), return_index=True)
+    """Keep both ends and the extremes of each of BUCKET_COUNT equal parts. The first value must be positive.
+
+    Each part keeps the same number of points, repeated if necessary, so that a chart can space them evenly.
+    """
+    if len(equity.values) <= BUCKET_COUNT * POINTS_PER_BUCKET:
+        indexes, peaks = np.arange(len(equity.values)), np.maximum.accumulate(equity.values)
+    else:
+        extreme_indexes, extreme_peaks = find_extremes(equity.values)
+        order = extreme_indexes.argsort(axis=None)
+        indexes = np.append(0, extreme_indexes.take(order))
+        peaks = np.append(equity.values[0], extreme_peaks.take(order))
     values = equity.values[indexes]
-    drawdown_pcts = 100 * (1 - values / np.append(equity.values[0], peaks)[positions])
-    return EquityCurve(equity.timestamps[indexes], values, drawdown_pcts)
+    return EquityCurve(equity.timestamps[indexes], values, 100 * (1 - values / peaks))
 
 
 @njit(cache=True)
-def find_extremes(values: FloatArray, bucket_count: int) -> tuple[IntArray, FloatArray]:
+def find_extremes(values: FloatArray) -> tuple[IntArray, FloatArray]:
     """Return the index and the running peak at each bucket's minimum, maximum, deepest drawdown and last value."""
-    indexes = np.empty((bucket_count, 4), np.int64)
-    peaks = np.empty((bucket_count, 4))
+    indexes = np.empty((BUCKET_COUNT, POINTS_PER_BUCKET), np.int64)
+    peaks = np.empty((BUCKET_COUNT, POINTS_PER_BUCKET))
     peak = values[0]
-    for bucket in range(bucket_count):
-        start_index, end_index = bucket * len(values) // bucket_count, (bucket + 1) * len(values) // bucket_count
+    for bucket in range(BUCKET_COUNT):
+        start_index, end_index = bucket * len(values) // BUCKET_COUNT, (bucket + 1) * len(values) // BUCKET_COUNT
         minimum, maximum, lowest_peak_fraction = np.inf, -np.inf, np.inf
         for index, value in enumerate(values[start_index:end_index], start_index):
             peak = max(peak, value)

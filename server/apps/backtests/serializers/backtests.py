@@ -105,5 +105,6 @@ class TradeReportSerializer(serializers.Serializer):
     symbol = serializers.CharField(help_text="For a dynamic contract, the contract that was traded.")
     segment = serializers.ChoiceField(get_enum_choices(Segment), source="row.segment")
     trade = BacktestTradeSerializer()
+    trade_count = serializers.IntegerField(source="row.summary.trade_count")
     charges = OrderChargesSerializer()
     operands = OperandSerializer(many=True, help_text="The strategy's indicators, for the chart.")

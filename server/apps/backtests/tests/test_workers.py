@@ -56,9 +56,10 @@ def test_concurrent_workers_finish_a_backtest_with_every_row(transactional_db, u
 def test_progress_is_sent_for_each_instrument(user, django_capture_on_commit_callbacks):
     layer = get_channel_layer()
     async_to_sync(layer.group_add)(get_user_group_name(user.id), "device")
+    queue_backtest(user, instruments=["RELIANCE", "INFY"])
 
     with django_capture_on_commit_callbacks(execute=True):
-        queue_backtest(user, instruments=["RELIANCE", "INFY"])
+        process_pending_rows()
 
     messages = [json.loads(async_to_sync(layer.receive)("device")["text"]) for _ in range(2)]
     assert [(item["symbol"], item["status"]) for item in messages] == [("RELIANCE", "running"), ("INFY", "done")]
