@@ -16,4 +16,6 @@ export {
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { PERSISTED_QUERY } from './queryPersistence';
+export { useInvalidateOnMessage } from './useInvalidateOnMessage';
 export { useLiveQuote } from './useLiveQuote';
+export { useLiveQuotes } from './useLiveQuotes';

@@ -1,4 +1,5 @@
 export * from './brand/Logo';
+export * from './content/ActionRow';
 export * from './content/Badge';
 export * from './content/Icon';
 export * from './content/KeyValueRow';
