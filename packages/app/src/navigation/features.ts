@@ -1,7 +1,8 @@
 import type { FeatureRoutes } from '../ui';
 
 import { authRoutes } from '../features/auth/routes';
+import { backtestRoutes } from '../features/backtests/routes';
 import { brokerRoutes } from '../features/brokers/routes';
 
 /** Every feature of the app. Header buttons and banners appear in this order. */
-export const FEATURES: FeatureRoutes[] = [authRoutes, brokerRoutes];
+export const FEATURES: FeatureRoutes[] = [authRoutes, backtestRoutes, brokerRoutes];

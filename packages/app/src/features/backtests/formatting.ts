@@ -1,0 +1,53 @@
+import type { Schemas } from '../../api';
+
+import {
+  formatCompactMoney,
+  formatCount,
+  formatDate,
+  formatDateTime,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+} from '../../ui';
+
+const SMALL_AMOUNT_LIMIT = 100;
+
+export const NO_VALUE = '–';
+
+export const EXIT_REASON_LABELS: Record<Schemas['BacktestTrade']['exit_reason'], string> = {
+  exit_condition: 'Exit condition',
+  stop_loss: 'Stop-loss',
+  trailing_stop: 'Trailing stop',
+  target: 'Target',
+  square_off: 'Square-off',
+  contract_roll: 'Contract roll',
+  range_end: 'End of backtest',
+};
+
+export function formatDateRange(start: string, end: string): string {
+  return `${formatDate(start)} to ${formatDate(end)}`;
+}
+
+/** A 1D candle has a date but no meaningful time. */
+export function formatCandleTime(time: string, timeframe: Schemas['Backtest']['timeframe']): string {
+  return timeframe === '1D' ? formatDate(time) : formatDateTime(time);
+}
+
+export function formatWinRate({ win_rate_pct }: Schemas['TradeMetrics']): string {
+  return win_rate_pct === null ? NO_VALUE : formatPercent(win_rate_pct, 1);
+}
+
+export function formatProfitFactor({ profit_factor }: Schemas['TradeMetrics']): string {
+  return profit_factor === null ? NO_VALUE : formatNumber(profit_factor, 2);
+}
+
+/** 42 trades · 45.2% won */
+export function formatTradeRecord(metrics: Schemas['TradeMetrics']): string {
+  if (metrics.trade_count === 0) return 'No trades';
+  return `${formatCount(metrics.trade_count, 'trade')} · ${formatWinRate(metrics)} won`;
+}
+
+/** Fits a narrow column, and keeps the paise of a small amount: ₹7.40, ₹1,250 or ₹1.25 L. */
+export function formatShortMoney(value: number): string {
+  return Math.abs(value) < SMALL_AMOUNT_LIMIT ? formatMoney(value) : formatCompactMoney(value);
+}

@@ -1,0 +1,52 @@
+import type { Schemas } from '../../../api';
+
+import { Column, formatCount, SectionLabel, SignedText, StatGrid, Text } from '../../../ui';
+import { formatProfitFactor, NO_VALUE } from '../formatting';
+import { BuyAndHoldComparison, ExitReasons } from './BarSections';
+import { Costs } from './Costs';
+import { PeriodComparison } from './PeriodComparison';
+
+export interface AnalysisProps {
+  backtest: Schemas['Backtest'];
+  summary: Schemas['BacktestSummary'];
+  breakdown: Schemas['BacktestBreakdown'];
+}
+
+export function Analysis({ backtest, summary, breakdown }: AnalysisProps) {
+  return (
+    <>
+      <BuyAndHoldComparison summary={summary} />
+      {summary.trade_count > 0 && (
+        <>
+          <PeriodComparison periods={breakdown.periods} />
+          <WinsAndLosses summary={summary} />
+          <ExitReasons totals={breakdown.exit_reasons} tradeCount={summary.trade_count} />
+          <Costs backtest={backtest} amounts={summary} charges={breakdown.charges} />
+        </>
+      )}
+      <Column isPadded>
+        <Text variant="caption">A backtest shows the past. Live results can be worse.</Text>
+      </Column>
+    </>
+  );
+}
+
+function WinsAndLosses({ summary }: Pick<AnalysisProps, 'summary'>) {
+  const renderAmount = (amount: number | null) => (amount === null ? NO_VALUE : <SignedText value={amount} />);
+  return (
+    <>
+      <SectionLabel trailing={`Profit factor ${formatProfitFactor(summary)}`}>Wins and losses</SectionLabel>
+      <StatGrid
+        columnCount={2}
+        stats={[
+          { label: 'Average win', value: renderAmount(summary.average_win) },
+          { label: 'Average loss', value: renderAmount(summary.average_loss) },
+          { label: 'Max gain', value: renderAmount(summary.max_gain) },
+          { label: 'Max loss', value: renderAmount(summary.max_loss) },
+          { label: 'Longest winning streak', value: formatCount(summary.longest_winning_streak, 'trade') },
+          { label: 'Longest losing streak', value: formatCount(summary.longest_losing_streak, 'trade') },
+        ]}
+      />
+    </>
+  );
+}

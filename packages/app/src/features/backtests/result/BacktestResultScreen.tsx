@@ -1,0 +1,48 @@
+import type { ScreenProps } from '../../../ui';
+
+import { isBacktestUnfinished } from '../../../api/backtests';
+import { Button, QueryView, Screen } from '../../../ui';
+import { HistoryButton } from '../BacktestHistoryScreen';
+import { useBacktest } from '../queries';
+import { getSetupParams } from '../setup/settings';
+import { FailureView } from './FailureView';
+import { ProgressView } from './ProgressView';
+import { ResultList } from './ResultList';
+
+export function BacktestResultScreen({ route, navigation }: ScreenProps<'BacktestResult'>) {
+  const query = useBacktest(route.params.backtestId);
+  const backtest = query.data;
+  const openSetup = () => backtest && navigation.replace('BacktestSetup', getSetupParams(backtest));
+
+  return (
+    <Screen
+      title="Backtest result"
+      subtitle={backtest && `${backtest.strategy_name} · ${backtest.timeframe}`}
+      headerRight={backtest && <HistoryButton strategyId={backtest.strategy_id} />}
+      layout="fixed"
+      footer={
+        backtest?.summary && (
+          <Button variant="secondary" label="Backtest again" requiresConnection onPress={openSetup} />
+        )
+      }
+    >
+      {backtest?.summary && backtest.breakdown ? (
+        <ResultList query={query} backtest={backtest} summary={backtest.summary} breakdown={backtest.breakdown} />
+      ) : (
+        <QueryView query={query}>
+          {(data) =>
+            isBacktestUnfinished(data) ? (
+              <ProgressView backtest={data} />
+            ) : (
+              <FailureView
+                backtest={data}
+                onRetried={(backtestId) => navigation.setParams({ backtestId })}
+                onChangeDates={openSetup}
+              />
+            )
+          }
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { QueryState } from '../../../ui';
+import type { BacktestDetail } from '../queries';
+import type { AnalysisProps } from '../report/Analysis';
+
+import { useState } from 'react';
+
+import { Banner, formatCount, QueryList, Tabs } from '../../../ui';
+import { Analysis } from '../report/Analysis';
+import { CurveChart } from '../report/CurveChart';
+import { Overview } from '../report/Overview';
+import { InstrumentRow } from './InstrumentRow';
+import { SortBar } from './SortBar';
+import { getDefaultOrder, sortRows } from './sorting';
+import { TestedRules } from './TestedRules';
+
+const TAB_OPTIONS = [
+  { value: 'instruments', label: 'Instruments' },
+  { value: 'analysis', label: 'Analysis' },
+  { value: 'rules', label: 'Rules' },
+] as const;
+
+interface ResultListProps extends AnalysisProps {
+  query: QueryState;
+  backtest: BacktestDetail;
+}
+
+export function ResultList({ query, backtest, summary, breakdown }: ResultListProps) {
+  const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('instruments');
+  const [order, setOrder] = useState(getDefaultOrder('pnl'));
+  const rows = backtest.results;
+  const skippedCount = rows.filter((row) => row.status === 'skipped').length;
+
+  return (
+    <QueryList
+      query={query}
+      items={tab === 'instruments' ? sortRows(rows, order) : []}
+      keyExtractor={(row) => row.id}
+      renderItem={({ item }) => <InstrumentRow row={item} />}
+      ListHeaderComponent={
+        <>
+          <Overview summary={summary}>
+            <CurveChart label="Total P&L curve" points={backtest.pnl_curve} />
+          </Overview>
+          {skippedCount > 0 && (
+            <Banner
+              message={`${skippedCount} of ${formatCount(rows.length, 'instrument')} skipped. The end of the list says why.`}
+            />
+          )}
+          <Tabs label="Result" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+          {tab === 'instruments' && rows.length > 1 && <SortBar order={order} onChange={setOrder} />}
+          {tab === 'analysis' && <Analysis backtest={backtest} summary={summary} breakdown={breakdown} />}
+          {tab === 'rules' && <TestedRules backtest={backtest} />}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { Schemas } from '../../../api';
+import type { ScreenProps } from '../../../ui';
+
+import {
+  Badge,
+  Button,
+  EqualColumns,
+  formatCount,
+  formatNumber,
+  formatPrice,
+  KeyValueRow,
+  ListRow,
+  QueryView,
+  Row,
+  Screen,
+  SignedText,
+  Text,
+} from '../../../ui';
+import { EXIT_REASON_LABELS, formatCandleTime } from '../formatting';
+import { useTradeReport } from '../queries';
+import { Costs } from '../report/Costs';
+import { TradeChart } from './TradeChart';
+
+export function BacktestTradeScreen({ route, navigation }: ScreenProps<'BacktestTrade'>) {
+  const { rowId, tradeNumber } = route.params;
+  const query = useTradeReport(rowId, tradeNumber);
+  const report = query.data;
+  const renderStepButton = (label: string, number: number) => (
+    <Button
+      variant="secondary"
+      label={label}
+      isDisabled={number < 1 || number > (report?.trade_count ?? tradeNumber)}
+      onPress={() => navigation.setParams({ tradeNumber: number })}
+    />
+  );
+
+  return (
+    <Screen
+      title={report?.symbol ?? 'Trade'}
+      subtitle={
+        report &&
+        `Trade ${formatNumber(report.trade.number)} of ${formatNumber(report.trade_count)} · ${report.backtest.timeframe}`
+      }
+      footer={
+        <EqualColumns>
+          {renderStepButton('Previous trade', tradeNumber - 1)}
+          {renderStepButton('Next trade', tradeNumber + 1)}
+        </EqualColumns>
+      }
+    >
+      <QueryView query={query}>{(data) => <TradeDetails report={data} />}</QueryView>
+    </Screen>
+  );
+}
+
+interface TradeDetailsProps {
+  report: Schemas['TradeReport'];
+}
+
+function TradeDetails({ report }: TradeDetailsProps) {
+  const { backtest, trade, segment } = report;
+  const quantity = formatCount(trade.quantity, segment === 'equity' ? 'share' : 'lot');
+  const renderFill = (isBuy: boolean, time: string, price: number) => (
+    <ListRow
+      title={`${isBuy ? 'Bought' : 'Sold'} ${quantity}`}
+      subtitle={formatCandleTime(time, backtest.timeframe)}
+      trailing={<Text variant="strong">{formatPrice(price, segment)}</Text>}
+    />
+  );
+
+  return (
+    <>
+      <Row isPadded justify="space-between">
+        <SignedText variant="price" value={trade.pnl} />
+        <Badge label={EXIT_REASON_LABELS[trade.exit_reason]} color="text" />
+      </Row>
+      <TradeChart key={trade.number} report={report} />
+      {renderFill(backtest.side === 'buy', trade.entry_time, trade.entry_price)}
+      {renderFill(backtest.side === 'sell', trade.exit_time, trade.exit_price)}
+      <KeyValueRow label="Stop at exit" value={formatPrice(trade.stop_price, segment)} />
+      <KeyValueRow label="Target" value={formatPrice(trade.target_price, segment)} />
+      <Costs backtest={backtest} amounts={trade} charges={report.charges} />
+    </>
+  );
+}
