@@ -1,4 +1,3 @@
-import logging
 import time
 from dataclasses import dataclass, field
 
@@ -12,10 +11,7 @@ from apps.market.sync.sources import SourceInstrument
 from engine.candles import Candles
 from engine.ist import to_date
 from engine.timeframes import Timeframe
-from integrations.errors import RequestRejectedError
 from integrations.market_data import MarketDataSource
-
-logger = logging.getLogger(__name__)
 
 # The time that the source has to publish a gap's last candle.
 PUBLICATION_DELAY_SECONDS = 5
@@ -56,16 +52,12 @@ class GapBackfill:
             instrument, start_date=today, end_date=today, warm_up_counts={Timeframe.MINUTE_1: 1}, calendar=calendar
         )[Timeframe.MINUTE_1]
         previous_session = calendar.get_candle_session(calendar.add_trading_days(today, -1))
-        session = calendar.get_session(today)
-        try:
-            if previous_session.close_timestamp - MINUTE_SECONDS not in stored.timestamp:
-                sync_history(self.source, SourceInstrument(gap.key, instrument), calendar)
-            if session is None or gap.end_timestamp <= session.open_timestamp:
-                return
-            fetched = self.source.fetch_intraday_candles(gap.key, Timeframe.MINUTE_1)
-        except RequestRejectedError as error:
-            logger.error("The source refused to backfill %s, so its gap remains: %s", instrument.symbol, error)
-            return
+        if previous_session.close_timestamp - MINUTE_SECONDS not in stored.timestamp:
+            sync_history(self.source, SourceInstrument(gap.key, instrument), calendar)
 
+        session = calendar.get_session(today)
+        if session is None or gap.end_timestamp <= session.open_timestamp:
+            return
+        fetched = self.source.fetch_intraday_candles(gap.key, Timeframe.MINUTE_1)
         if new_rows := set(fetched[fetched.timestamp < gap.end_timestamp].to_rows()) - set(stored.to_rows()):
             store_candles(instrument, Timeframe.MINUTE_1, Candles.from_rows(sorted(new_rows)))

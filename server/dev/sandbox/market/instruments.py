@@ -10,8 +10,6 @@ from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
-import numpy as np
-
 from engine.markets import Exchange
 
 EQUITIES_PATH = Path(__file__).with_name("equities.csv")
@@ -163,4 +161,5 @@ def _build_contract(root: FuturesRoot, listing_date: date, expiry: date) -> Simu
 
 def _get_expiry(root: FuturesRoot, year: int, month: int) -> date:
     _, day_count = calendar.monthrange(year, month)
-    return np.busday_offset(date(year, month, min(root.expiry_day, day_count)), 0, roll="backward").item()
+    day = date(year, month, min(root.expiry_day, day_count))
+    return day - timedelta(days=max(day.weekday() - calendar.FRIDAY, 0))

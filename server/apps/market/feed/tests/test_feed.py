@@ -2,6 +2,7 @@
 
 import threading
 import time
+from contextlib import suppress
 from datetime import time as time_of_day
 from unittest.mock import patch
 
@@ -19,6 +20,7 @@ from apps.market.tests.builders import create_calendar_day
 from dev.sandbox.market.tests.fixtures import TODAY
 from engine.ist import to_datetime, to_timestamp
 from engine.timeframes import Timeframe
+from integrations.errors import TemporaryError
 
 CLOCK_STEP_SECONDS = 12
 
@@ -142,6 +144,19 @@ def test_ten_minute_drop_is_backfilled_and_no_minute_is_announced_twice(driver):
 
     assert driver.events == [("10:02", "live"), ("10:13", "backfill"), ("10:14", "live")]
     assert driver.load_todays_candles() == driver.fetch_todays_candles()
+
+
+def test_live_candles_are_not_announced_while_the_backfill_fails(driver):
+    driver.disconnect_stream()
+    driver.advance_to("10:01:50", is_stream_up=False)
+    driver.restore_stream()
+    driver.sandbox.set_faults(http="server_error")
+
+    while time.time() < to_timestamp(TODAY, time_of_day(10, 3, 1)):
+        with suppress(TemporaryError):
+            driver.advance_to("10:03:01")
+
+    assert driver.events == []
 
 
 def test_brief_drop_keeps_the_candle_live_with_its_whole_volume(driver):
