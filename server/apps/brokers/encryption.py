@@ -1,5 +1,6 @@
 from cryptography.fernet import Fernet, InvalidToken, MultiFernet
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
 
 
 def encrypt_token(access_token: str) -> str:
@@ -15,4 +16,7 @@ def decrypt_token(ciphertext: str) -> str | None:
 
 
 def create_cipher() -> MultiFernet:
-    return MultiFernet([Fernet(key) for key in settings.BROKER_TOKEN_KEYS])
+    try:
+        return MultiFernet([Fernet(key) for key in settings.BROKER_TOKEN_KEYS])
+    except ValueError as error:
+        raise ImproperlyConfigured(f"BROKER_TOKEN_KEYS is invalid: {error}") from error

@@ -1,5 +1,6 @@
 import pytest
 from cryptography.fernet import Fernet
+from django.core.exceptions import ImproperlyConfigured
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -27,6 +28,13 @@ def test_token_survives_the_addition_of_a_new_key(settings):
     settings.BROKER_TOKEN_KEYS = [Fernet.generate_key(), *settings.BROKER_TOKEN_KEYS]
 
     assert decrypt_token(ciphertext) == "token"
+
+
+def test_invalid_key_names_its_setting(settings):
+    settings.BROKER_TOKEN_KEYS = ["too-short"]
+
+    with pytest.raises(ImproperlyConfigured, match="BROKER_TOKEN_KEYS"):
+        encrypt_token("token")
 
 
 def test_token_under_a_removed_key_requires_a_new_login(user, settings):

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Schemas } from '../../api';
 
-import { useNavigation } from '@react-navigation/native';
-
 import { BROKER_NAMES } from '../../api';
-import { Button, ListRow } from '../../ui';
+import { ListRow } from '../../ui';
 import { BrokerMonogram } from './BrokerMonogram';
 
 type PartnerBroker = Schemas['PartnerBroker'];
@@ -17,30 +15,17 @@ const SEGMENT_NAMES: Record<PartnerBroker['segments'][number], string> = {
 
 interface BrokerRowProps {
   partner: PartnerBroker;
-  /** Replaces the button that starts a login. */
-  action?: ReactNode;
+  trailing?: ReactNode;
   children?: ReactNode;
 }
 
-export function BrokerRow({ partner, action, children }: BrokerRowProps) {
-  const { broker, link } = partner;
-  const navigation = useNavigation();
-  const brokerName = BROKER_NAMES[broker];
+export function BrokerRow({ partner, trailing, children }: BrokerRowProps) {
   return (
     <ListRow
-      title={brokerName}
+      title={BROKER_NAMES[partner.broker]}
       subtitle={getSubtitleParts(partner).join(' · ')}
-      leading={<BrokerMonogram broker={broker} />}
-      trailing={
-        action ?? (
-          <Button
-            label={link ? 'Log in' : 'Link'}
-            accessibilityLabel={link ? `Log in to ${brokerName}` : `Link ${brokerName}`}
-            requiresConnection
-            onPress={() => navigation.navigate('BrokerLogin', { broker, purpose: 'link' })}
-          />
-        )
-      }
+      leading={<BrokerMonogram broker={partner.broker} />}
+      trailing={trailing}
     >
       {children}
     </ListRow>

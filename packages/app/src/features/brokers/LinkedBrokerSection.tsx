@@ -1,21 +1,11 @@
 import type { Schemas } from '../../api';
 
-import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { BROKER_NAMES, getBrokerTokenKey, useApi } from '../../api';
 import { useServices } from '../../services/ServicesContext';
-import {
-  Badge,
-  Button,
-  Column,
-  Divider,
-  EqualColumns,
-  formatDateTime,
-  showErrorToast,
-  Text,
-  useConfirm,
-} from '../../ui';
+import { Badge, Button, Column, EqualColumns, formatDateTime, Row, showErrorToast, Text, useConfirm } from '../../ui';
+import { BrokerLoginButton } from './BrokerLoginButton';
 import { BrokerRow } from './BrokerRow';
 
 interface LinkedBrokerSectionProps {
@@ -29,7 +19,6 @@ export function LinkedBrokerSection({ partner, link }: LinkedBrokerSectionProps)
   const isActive = link.status === 'active';
   const api = useApi();
   const confirm = useConfirm();
-  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { secureStore } = useServices();
 
@@ -54,16 +43,14 @@ export function LinkedBrokerSection({ partner, link }: LinkedBrokerSectionProps)
   }
 
   return (
-    <>
-      <BrokerRow
-        partner={partner}
-        action={isActive ? <Badge label="Active" color="gain" /> : <Badge label="Expired" color="warning" />}
-      >
-        <Text variant="caption">
-          {isActive ? `Until ${formatDateTime(link.token_expires_at)}` : 'Log in to trade today'}
-        </Text>
-      </BrokerRow>
-      <Column isPadded>
+    <BrokerRow partner={partner}>
+      <Column gap="md">
+        <Row isWrapping>
+          {isActive ? <Badge label="Active" color="gain" /> : <Badge label="Expired" color="warning" />}
+          <Text variant="caption">
+            {isActive ? `until ${formatDateTime(link.token_expires_at)}` : 'Log in to trade today'}
+          </Text>
+        </Row>
         <EqualColumns>
           <Button
             label="Unlink"
@@ -73,16 +60,9 @@ export function LinkedBrokerSection({ partner, link }: LinkedBrokerSectionProps)
             isLoading={unlinking.isPending}
             onPress={() => void confirmUnlinking()}
           />
-          <Button
-            label="Log in again"
-            accessibilityLabel={`Log in again to ${brokerName}`}
-            variant={isActive ? 'secondary' : 'primary'}
-            requiresConnection
-            onPress={() => navigation.navigate('BrokerLogin', { broker, purpose: 'link' })}
-          />
+          <BrokerLoginButton partner={partner} variant={isActive ? 'secondary' : 'primary'} isCompact />
         </EqualColumns>
       </Column>
-      <Divider />
-    </>
+    </BrokerRow>
   );
 }
