@@ -1,5 +1,6 @@
 import { useBrokers } from '../../api';
 import { QueryView, Screen } from '../../ui';
+import { BrokerLoginButton } from './BrokerLoginButton';
 import { BrokerRow } from './BrokerRow';
 import { LinkedBrokerSection } from './LinkedBrokerSection';
 import { LinkingNotes } from './LinkingNotes';
@@ -14,7 +15,11 @@ export function LinkedBrokersScreen() {
             partner.link ? (
               <LinkedBrokerSection key={partner.broker} partner={partner} link={partner.link} />
             ) : (
-              <BrokerRow key={partner.broker} partner={partner} />
+              <BrokerRow
+                key={partner.broker}
+                partner={partner}
+                trailing={<BrokerLoginButton partner={partner} isCompact />}
+              />
             ),
           )
         }
