@@ -3,6 +3,8 @@ import type { FeatureRoutes } from '../ui';
 import { authRoutes } from '../features/auth/routes';
 import { backtestRoutes } from '../features/backtests/routes';
 import { brokerRoutes } from '../features/brokers/routes';
+import { orderRoutes } from '../features/orders/routes';
+import { portfolioRoutes } from '../features/portfolio/routes';
 
 /** Every feature of the app. Header buttons and banners appear in this order. */
-export const FEATURES: FeatureRoutes[] = [authRoutes, backtestRoutes, brokerRoutes];
+export const FEATURES: FeatureRoutes[] = [authRoutes, backtestRoutes, brokerRoutes, orderRoutes, portfolioRoutes];

@@ -1,0 +1,103 @@
+import type { Schemas } from '../../../api';
+import type { OrderEntryParams } from './orderValues';
+import type { OrderSender } from './useOrderSubmission';
+
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { hasErrorCode } from '../../../api';
+import { SIDE_APPEARANCES } from '../../../editors/rules/labels';
+import { formatQuantity } from '../../../editors/trading/labels';
+import { Button, Column, Divider, Screen, showServerErrors, useDiscardGuard } from '../../../ui';
+import { OrderEstimate } from './OrderEstimate';
+import { OrderFields } from './OrderFields';
+import { OrderNotice } from './OrderNotice';
+import { buildOrderTerms, buildPreviewInput } from './orderValues';
+import { PriceTicker } from './PriceTicker';
+import { SizingRow } from './SizingRow';
+import { useOrderForm } from './useOrderForm';
+import { isOutcomeUnknown, useOrderSubmission } from './useOrderSubmission';
+import { toSizingRequest, useSizingPreference } from './useSizingPreference';
+
+interface OrderFormProps {
+  params: OrderEntryParams;
+  linkedBrokers: Schemas['PartnerBroker'][];
+  sendOrder: OrderSender;
+}
+
+export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) {
+  const navigation = useNavigation();
+  const { sizing } = useSizingPreference();
+  // A prefilled quantity comes from a position or from a strategy's own sizing.
+  const usesSizing = !params.isExit && params.quantity === undefined;
+  const { form, values, preview } = useOrderForm({
+    params,
+    linkedBrokers,
+    sizing: usesSizing ? toSizingRequest(sizing) : undefined,
+  });
+  const submission = useOrderSubmission(sendOrder);
+  const isRetry = isOutcomeUnknown(submission.error);
+  const { dirtyFields } = form.formState;
+  const leave = useDiscardGuard(Boolean(dirtyFields.quantity || dirtyFields.limit_price) && !isRetry);
+
+  const instrument = preview.data?.instrument;
+  const symbol = instrument?.symbol ?? params.symbol;
+  const { quantity } = buildPreviewInput(params, values);
+  const actionLabel = SIDE_APPEARANCES[values.side].label;
+  const submitLabel =
+    instrument && quantity ? `${actionLabel} ${formatQuantity(quantity, instrument.segment)}` : actionLabel;
+  const canPlaceOrder = preview.isSuccess && !preview.data.refusal_message && preview.data.suggested_quantity !== 0;
+
+  const submitForm = form.handleSubmit((validValues) =>
+    submission.mutate(buildOrderTerms(params, validValues, symbol), {
+      onSuccess({ id, status }) {
+        if (status !== 'rejected')
+          leave(() => navigation.dispatch(StackActions.replace('OrderDetail', { orderId: id })));
+      },
+      onError(error) {
+        if (hasErrorCode(error, 'validation_error')) showServerErrors(form, error);
+      },
+    }),
+  );
+  const openOrderBook = () => leave(() => navigation.dispatch(StackActions.popTo('Home', { screen: 'Orders' })));
+
+  return (
+    <Screen
+      title={params.isExit ? `Exit ${symbol}` : symbol}
+      subtitle={instrument && `${instrument.exchange} · ${instrument.name}`}
+      headerRight={preview.data && <PriceTicker preview={preview.data} />}
+      footer={
+        <>
+          <OrderNotice submission={submission} preview={preview} onOpenOrderBook={openOrderBook} />
+          {preview.data && <OrderEstimate preview={preview.data} broker={values.broker} />}
+          <Button
+            variant={values.side}
+            label={isRetry ? 'Retry order' : submitLabel}
+            isDisabled={!canPlaceOrder && !isRetry}
+            isLoading={submission.isPending}
+            requiresConnection
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Column isPadded gap="md">
+        <OrderFields
+          form={form}
+          values={values}
+          preview={preview.data}
+          linkedBrokers={linkedBrokers}
+          isExit={params.isExit}
+        />
+      </Column>
+      {usesSizing && preview.data && (
+        <>
+          <Divider />
+          <SizingRow
+            preview={preview.data}
+            onApply={(suggestedQuantity) => form.setValue('quantity', suggestedQuantity, { shouldValidate: true })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Order } from '../queries';
+import type { OrderDraft, OrderTerms } from './orderValues';
+
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { hasErrorCode, isBrokerLinkError } from '../../../api';
+import { getOrderKey } from '../queries';
+
+export type OrderSender = (draft: OrderDraft) => Promise<Order>;
+export type OrderSubmission = ReturnType<typeof useOrderSubmission>;
+
+/**
+ * Submits one draft. Every attempt has the same idempotency key, even after an edit, so the draft places at most one
+ * order. Only a rejection, which proves that the key's order will never fill, starts a new key.
+ */
+export function useOrderSubmission(sendOrder: OrderSender) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const [idempotencyKey, setIdempotencyKey] = useState(generateIdempotencyKey);
+
+  return useMutation({
+    mutationFn: (terms: OrderTerms) => sendOrder({ ...terms, idempotency_key: idempotencyKey }),
+    onSuccess(order) {
+      queryClient.setQueryData(getOrderKey(order.id), order);
+      if (order.status === 'rejected') setIdempotencyKey(generateIdempotencyKey());
+    },
+    onError(error, { broker }) {
+      if (isBrokerLinkError(error)) navigation.navigate('BrokerLink', { broker });
+      if (hasErrorCode(error, 'holdings_authorisation_required'))
+        navigation.navigate('HoldingsAuthorisation', { broker });
+    },
+  });
+}
+
+/** Returns true if the request failed in a way that leaves open whether the order was placed. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return hasErrorCode(error, 'timeout', 'unreachable', 'server_error');
+}
+
+/** The key must be unique among one user's orders. It is not a secret. */
+function generateIdempotencyKey(): string {
+  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+}

@@ -1,0 +1,96 @@
+import type { Schemas } from '../../api';
+import type { QueryState } from '../../ui';
+
+import { faFlask } from '@fortawesome/free-solid-svg-icons/faFlask';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from '../../api';
+import {
+  EmptyState,
+  formatCompactMoney,
+  formatSigned,
+  QueryList,
+  showErrorToast,
+  showToast,
+  SignedText,
+  useConfirm,
+} from '../../ui';
+import { PnlSummary } from './PnlSummary';
+import { PositionRow } from './PositionRow';
+import { PAPER_PORTFOLIO_KEY } from './queries';
+import { useLiveTotals } from './useLiveTotals';
+
+interface PaperPositionListProps {
+  query: QueryState<Schemas['PaperPortfolio']>;
+}
+
+export function PaperPositionList({ query }: PaperPositionListProps) {
+  return (
+    <QueryList
+      query={query}
+      items={query.data?.positions}
+      keyExtractor={(position) => position.id}
+      renderItem={({ item }) => <PaperPositionRow position={item} />}
+      ListHeaderComponent={query.data && <PaperTotals portfolio={query.data} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon={faFlask}
+          title="No paper positions"
+          message="Open a strategy and tap Paper Trade to run it without real money."
+        />
+      }
+    />
+  );
+}
+
+interface PaperTotalsProps {
+  portfolio: Schemas['PaperPortfolio'];
+}
+
+function PaperTotals({ portfolio: { positions, realised_pnl_today, realised_pnl_total } }: PaperTotalsProps) {
+  const { pnl } = useLiveTotals(positions);
+  if (positions.length === 0 && realised_pnl_total === 0) return null;
+  const pnlByLabel = {
+    Open: pnl,
+    'Closed today': realised_pnl_today,
+    'Closed earlier': realised_pnl_total - realised_pnl_today,
+  };
+  const stats = Object.entries(pnlByLabel).map(([label, value]) => ({
+    label,
+    value: <SignedText value={value} format={formatCompactMoney} />,
+  }));
+  return <PnlSummary label="Paper P&L, after charges" pnl={pnl + realised_pnl_total} stats={stats} />;
+}
+
+interface PaperPositionRowProps {
+  position: Schemas['PaperPosition'];
+}
+
+function PaperPositionRow({ position }: PaperPositionRowProps) {
+  const api = useApi();
+  const confirm = useConfirm();
+  const queryClient = useQueryClient();
+  const exit = useMutation({
+    mutationFn: () =>
+      api.post('/portfolio/paper/{position_id}/exit', { params: { path: { position_id: position.id } } }),
+    onSuccess: ({ pnl }) => showToast(`Paper position closed: ${formatSigned(pnl)} after charges`, 'success'),
+    onError: showErrorToast,
+    onSettled: () => queryClient.invalidateQueries({ queryKey: PAPER_PORTFOLIO_KEY }),
+  });
+
+  async function confirmExit() {
+    const isConfirmed = await confirm({
+      title: `Exit ${position.symbol}?`,
+      message: 'This paper position closes at the live price. Nothing is sent to your broker.',
+      confirmLabel: 'Exit position',
+    });
+    if (isConfirmed) exit.mutate();
+  }
+
+  return (
+    <PositionRow
+      position={position}
+      exitButton={{ onPress: confirmExit, isDisabled: exit.isPending, requiresConnection: true }}
+    />
+  );
+}
