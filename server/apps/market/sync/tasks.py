@@ -19,9 +19,7 @@ MAX_WAIT_SECONDS = 2
 RETRY_DELAY_SECONDS = 60
 MAX_DAILY_RETRY_COUNT = 360
 
-retrying_task = partial(
-    shared_task, queue="backtests", autoretry_for=(TemporaryError,), default_retry_delay=RETRY_DELAY_SECONDS
-)
+retrying_task = partial(shared_task, autoretry_for=(TemporaryError,), default_retry_delay=RETRY_DELAY_SECONDS)
 
 
 @retrying_task(max_retries=MAX_DAILY_RETRY_COUNT)
