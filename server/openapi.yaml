@@ -1273,17 +1273,6 @@ paths:
           type: string
           default: equity
           minLength: 1
-      - in: query
-        name: symbols
-        schema:
-          type: array
-          items:
-            type: string
-            minLength: 1
-            maxLength: 40
-          maxItems: 50
-        description: Replaces `segment`. Unknown, delisted and expired symbols are
-          omitted.
       tags:
       - technicals
       security:

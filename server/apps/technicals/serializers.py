@@ -5,7 +5,6 @@ from rest_framework import serializers
 
 from apps.common.choices import get_enum_choices
 from apps.conditions.serializers import report_condition_errors
-from apps.market.models import MAX_SYMBOL_LENGTH
 from apps.market.serializers import InstrumentSerializer, QuoteSerializer, SymbolField
 from engine.conditions import Operand, parse_operand
 from engine.indicators.definition import Plot
@@ -13,7 +12,6 @@ from engine.markets import Segment
 from engine.ratings import Rating, Vote
 from engine.timeframes import Timeframe
 
-MAX_OVERVIEW_SYMBOL_COUNT = 50
 # Both sides of every condition in a strategy's two groups.
 MAX_OPERAND_COUNT = 80
 MAX_INDICATORS_LENGTH = 20_000
@@ -71,12 +69,6 @@ class TechnicalsSerializer(serializers.Serializer):
 
 class OverviewQuerySerializer(serializers.Serializer):
     segment = serializers.ChoiceField(get_enum_choices(Segment), default=Segment.EQUITY.value)
-    symbols = serializers.ListField(
-        child=serializers.CharField(max_length=MAX_SYMBOL_LENGTH),
-        max_length=MAX_OVERVIEW_SYMBOL_COUNT,
-        required=False,
-        help_text="Replaces `segment`. Unknown, delisted and expired symbols are omitted.",
-    )
 
 
 class OverviewRowSerializer(serializers.Serializer):

@@ -5,7 +5,7 @@ from rest_framework.views import APIView
 
 from apps.common.validation import validate_input
 from apps.market.futures import resolve_contract
-from apps.market.selectors import search_instruments, select_listed_instruments
+from apps.market.selectors import search_instruments
 from apps.technicals.charts import load_focus_page, load_latest_page, load_page
 from apps.technicals.serializers import (
     CandlePageSerializer,
@@ -29,11 +29,7 @@ class OverviewView(APIView):
     @extend_schema(parameters=[OverviewQuerySerializer], responses=OverviewRowSerializer(many=True))
     def get(self, request: Request) -> Response:
         query = validate_input(OverviewQuerySerializer, request.query_params)
-        if symbols := query.get("symbols"):
-            instruments_by_symbol = select_listed_instruments().in_bulk(symbols, field_name="symbol")
-            instruments = [instruments_by_symbol[symbol] for symbol in symbols if symbol in instruments_by_symbol]
-        else:
-            instruments = search_instruments(segment=query["segment"], is_undated=True)
+        instruments = search_instruments(segment=query["segment"], is_undated=True)
         return Response(OverviewRowSerializer(get_overview(instruments), many=True).data)
 
 

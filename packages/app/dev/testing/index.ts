@@ -2,4 +2,5 @@ export * from '../fakes/fakeServices';
 export { buildErrorResponse, type RecordedRequest } from '../fakes/fakeTransport';
 export * from './builders';
 export * from './fields';
+export * from './marketBuilders';
 export * from './render';

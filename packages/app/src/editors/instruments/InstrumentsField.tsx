@@ -10,13 +10,21 @@ import { InstrumentsSheet } from './InstrumentsSheet';
 
 const COLLAPSED_CHIP_COUNT = 8;
 
-type InstrumentsFieldProps = SymbolListProps & Partial<FieldProps>;
+interface InstrumentsFieldProps extends SymbolListProps, Partial<FieldProps> {
+  isInitiallyOpen?: boolean;
+}
 
 /** A form field for a list of symbols, added one by one or by sector or index. */
-export function InstrumentsField({ label = 'Instruments', error, hint, ...listProps }: InstrumentsFieldProps) {
+export function InstrumentsField({
+  label = 'Instruments',
+  error,
+  hint,
+  isInitiallyOpen = false,
+  ...listProps
+}: InstrumentsFieldProps) {
   const { value, onChange, maxCount } = listProps;
   const confirm = useConfirm();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(isInitiallyOpen);
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleSymbols = isExpanded ? value : value.slice(0, COLLAPSED_CHIP_COUNT);
 

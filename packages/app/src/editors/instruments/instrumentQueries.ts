@@ -1,9 +1,9 @@
 import type { Schemas } from '../../api';
 
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { PERSISTED_QUERY, useApi } from '../../api';
+import { useDebouncedValue } from '../../ui';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
@@ -13,12 +13,7 @@ export type InstrumentGroup = Schemas['InstrumentGroup'];
 /** An empty `text` lists the most prominent instruments. */
 export function useInstrumentSearch(text: string) {
   const api = useApi();
-  const [search, setSearch] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
+  const search = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
   return useQuery({
     queryKey: ['instruments', search],
     queryFn: ({ signal }) => api.get('/instruments', { params: { query: { search } }, signal }),
