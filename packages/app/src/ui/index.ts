@@ -54,3 +54,4 @@ export type * from './queries/QueryState';
 export * from './queries/QueryView';
 export * from './theme';
 export * from './ThemeProvider';
+export * from './useDebouncedValue';
