@@ -4,3 +4,4 @@ export * from './builders';
 export * from './fields';
 export * from './marketBuilders';
 export * from './render';
+export * from './strategies';

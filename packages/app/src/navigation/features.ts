@@ -5,6 +5,14 @@ import { backtestRoutes } from '../features/backtests/routes';
 import { brokerRoutes } from '../features/brokers/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { portfolioRoutes } from '../features/portfolio/routes';
+import { strategyRoutes } from '../features/strategies/routes';
 
 /** Every feature of the app. Header buttons and banners appear in this order. */
-export const FEATURES: FeatureRoutes[] = [authRoutes, backtestRoutes, brokerRoutes, orderRoutes, portfolioRoutes];
+export const FEATURES: FeatureRoutes[] = [
+  authRoutes,
+  backtestRoutes,
+  brokerRoutes,
+  orderRoutes,
+  portfolioRoutes,
+  strategyRoutes,
+];

@@ -1,0 +1,41 @@
+import { EqualColumns, FormField, NumberField } from '../../../ui';
+import { ConditionsField } from './ConditionsField';
+import { FormSection } from './FormSection';
+import { useStrategyForm, useStrategyValue } from './useStrategyForm';
+
+export function ExitSection() {
+  const { control } = useStrategyForm();
+  const isAdvanced = useStrategyValue('mode') === 'advanced';
+  return (
+    <FormSection title="Exit">
+      <EqualColumns>
+        <FormField control={control} name="stop_loss_pct">
+          {(field) => <NumberField {...field} label="Stop-loss" suffix="%" />}
+        </FormField>
+        <FormField control={control} name="target_pct">
+          {(field) => <NumberField {...field} label="Target" suffix="%" />}
+        </FormField>
+      </EqualColumns>
+      {isAdvanced && (
+        <>
+          <FormField control={control} name="trailing_stop_pct">
+            {(field) => (
+              <NumberField
+                {...field}
+                label="Trailing stop"
+                suffix="%"
+                placeholder="None"
+                hint="Follows the best price since entry at this distance."
+              />
+            )}
+          </FormField>
+          <ConditionsField
+            name="exit"
+            label="Exit"
+            emptyText="Add a condition to exit before the stop-loss or target."
+          />
+        </>
+      )}
+    </FormSection>
+  );
+}

@@ -1,0 +1,38 @@
+import type { FeatureRoutes } from '../../ui';
+import type { StrategyPrefill } from './builder/strategyValues';
+
+import { faChessKnight } from '@fortawesome/free-solid-svg-icons/faChessKnight';
+
+import { StrategyBuilderScreen } from './builder/StrategyBuilderScreen';
+import { StrategyDetailScreen } from './detail/StrategyDetailScreen';
+import { LibraryCategoryScreen } from './library/LibraryCategoryScreen';
+import { LibraryScreen } from './library/LibraryScreen';
+import { TemplateDetailScreen } from './library/TemplateDetailScreen';
+import { StrategiesScreen } from './StrategiesScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface HomeTabParamList {
+      Strategies: undefined;
+    }
+    interface RootParamList {
+      Library: undefined;
+      LibraryCategory: { categoryId: string };
+      TemplateDetail: { templateId: string };
+      StrategyBuilder: { strategyId?: string; prefill?: StrategyPrefill } | undefined;
+      StrategyDetail: { strategyId: string };
+    }
+  }
+}
+
+export const strategyRoutes: FeatureRoutes = {
+  tab: { name: 'Strategies', icon: faChessKnight, component: StrategiesScreen },
+  screens: {
+    Library: LibraryScreen,
+    LibraryCategory: LibraryCategoryScreen,
+    TemplateDetail: TemplateDetailScreen,
+    StrategyBuilder: StrategyBuilderScreen,
+    StrategyDetail: StrategyDetailScreen,
+  },
+  links: { Library: 'library', StrategyDetail: 'strategies/:strategyId' },
+};
