@@ -1,6 +1,7 @@
 import type { BacktestDetail } from '../queries';
 
-import { formatDateTime, formatMoney, KeyValueRow, ListRow, SectionLabel, Text } from '../../../ui';
+import { RulesSummary } from '../../../editors/rules';
+import { formatDateTime, KeyValueRow, SectionLabel } from '../../../ui';
 import { formatDateRange } from '../formatting';
 
 interface TestedRulesProps {
@@ -9,12 +10,9 @@ interface TestedRulesProps {
 
 /** The copy of the strategy that the backtest used, which later edits do not change. */
 export function TestedRules({ backtest }: TestedRulesProps) {
-  const { snapshot } = backtest;
   return (
     <>
-      <ListRow title="Entry">
-        <Text>{snapshot.entry_description.sentence}</Text>
-      </ListRow>
+      <RulesSummary rules={backtest.snapshot} />
       <SectionLabel>Backtest</SectionLabel>
       <KeyValueRow label="Dates chosen" value={formatDateRange(backtest.start_date, backtest.end_date)} />
       <KeyValueRow label="Run on" value={formatDateTime(backtest.created_at)} />
