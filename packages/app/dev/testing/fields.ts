@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 /** Waits for the button, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -18,7 +18,10 @@ export async function selectOption(fieldLabel: string, optionLabel: string): Pro
   const newIndex = items.findIndex((item) => item.label === optionLabel);
   if (newIndex < 0) throw new Error(`Field "${fieldLabel}" has no option labelled "${optionLabel}".`);
   await fireEvent(picker, 'change', { nativeEvent: { newIndex, newValue: items[newIndex].value } });
-  await pressButton('Done');
+  // The field may itself be in a sheet with a Done button, so press the one nearest to the picker.
+  let container = picker;
+  while (container.parent && !within(container).queryByText('Done')) container = container.parent;
+  await fireEvent.press(within(container).getByText('Done'));
 }
 
 /** Picks `YYYY-MM-DD` in a `DateField`, or `HH:mm` in a `TimeField`. */
