@@ -1,5 +1,6 @@
 import pytest
 from channels.db import database_sync_to_async
+from channels_redis.core import RedisChannelLayer
 
 from apps.accounts.sessions import revoke_refresh_token
 from apps.common.websocket import send_user_message
@@ -47,3 +48,11 @@ async def test_sign_out_closes_the_connection(socket, tokens):
     await database_sync_to_async(revoke_refresh_token)(tokens.refresh_token)
 
     assert await receive_close_code(socket) == CLOSE_CODE_NOT_AUTHENTICATED
+
+
+async def test_idle_connection_outlasts_the_channel_layers_blocking_read(socket):
+    assert await socket.receive_nothing(timeout=RedisChannelLayer.brpop_timeout + 0.5)
+
+    await socket.send_json_to({"type": "ping"})
+
+    assert await socket.receive_json_from(timeout=5) == {"type": "pong"}
