@@ -6,6 +6,7 @@ import { brokerRoutes } from '../features/brokers/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { portfolioRoutes } from '../features/portfolio/routes';
 import { strategyRoutes } from '../features/strategies/routes';
+import { technicalsRoutes } from '../features/technicals/routes';
 
 /** Every feature of the app. Header buttons and banners appear in this order. */
 export const FEATURES: FeatureRoutes[] = [
@@ -14,5 +15,6 @@ export const FEATURES: FeatureRoutes[] = [
   brokerRoutes,
   orderRoutes,
   portfolioRoutes,
+  technicalsRoutes,
   strategyRoutes,
 ];

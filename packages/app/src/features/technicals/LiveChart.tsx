@@ -1,0 +1,43 @@
+import type { ChartCandle } from '@niyam/chart';
+import type { ChartData } from '../../editors/chart';
+
+import { CandleChart } from '@niyam/chart';
+import { useMemo, useState } from 'react';
+
+import { useLiveQuote } from '../../api';
+import { applyQuote } from '../../editors/chart';
+import { useColors } from '../../ui';
+
+export const CHART_HEIGHT = 290;
+
+interface LiveChartProps {
+  symbol: string;
+  data: ChartData;
+  onReachStart: () => void;
+}
+
+export function LiveChart({ symbol, data, onReachStart }: LiveChartProps) {
+  const colors = useColors();
+  const formingCandle = useFormingCandle(symbol, data.formingCandle);
+  const candles = useMemo(() => data.candles.concat(formingCandle ?? []), [data.candles, formingCandle]);
+  return (
+    <CandleChart
+      candles={candles}
+      indicators={data.indicators}
+      priceDecimals={data.priceDecimals}
+      colors={colors}
+      height={CHART_HEIGHT}
+      onReachStart={onReachStart}
+    />
+  );
+}
+
+/** Extends the server's forming candle with every price that has arrived since. */
+function useFormingCandle(symbol: string, serverCandle: ChartCandle | null) {
+  const quote = useLiveQuote(symbol);
+  const [state, setState] = useState({ serverCandle, candle: serverCandle });
+  const previousCandle = state.serverCandle === serverCandle ? state.candle : serverCandle;
+  const candle = previousCandle && applyQuote(previousCandle, quote);
+  if (candle !== state.candle) setState({ serverCandle, candle });
+  return candle;
+}
