@@ -3,7 +3,7 @@ import type { ApiClient } from '../../api';
 import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
-import { PERSISTED_QUERY, useApi, useInvalidateOnMessage } from '../../api';
+import { PERSISTED_QUERY, useApi, useBrokers, useInvalidateOnMessage } from '../../api';
 
 const BROKER_PORTFOLIO_KEY = ['portfolio', 'brokers'];
 export const PAPER_PORTFOLIO_KEY = ['portfolio', 'paper'];
@@ -21,6 +21,8 @@ export function getBrokerPortfolioOptions(api: ApiClient) {
 export function usePortfolios() {
   const api = useApi();
   const polling = { enabled: useIsFocused(), refetchInterval: POLL_INTERVAL_MS };
+  // Caches the links, without which Exit could not open Order Entry offline.
+  useBrokers();
   useInvalidateOnMessage('order_updated', (message) => (message.is_paper ? PAPER_PORTFOLIO_KEY : BROKER_PORTFOLIO_KEY));
   return {
     brokerQuery: useQuery({ ...getBrokerPortfolioOptions(api), ...polling }),
