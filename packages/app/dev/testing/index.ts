@@ -3,5 +3,6 @@ export { buildErrorResponse, type RecordedRequest } from '../fakes/fakeTransport
 export * from './builders';
 export * from './fields';
 export * from './marketBuilders';
+export * from './orderBuilders';
 export * from './render';
 export * from './strategies';

@@ -1,6 +1,8 @@
 import type { ButtonProps } from '../../ui';
 import type { Position } from './positions';
 
+import { useNavigation } from '@react-navigation/native';
+
 import { useLiveQuote } from '../../api';
 import { formatProduct, formatQuantity } from '../../editors/trading/labels';
 import {
@@ -26,12 +28,14 @@ interface PositionRowProps {
 
 /** Subscribes to its own price, so that a tick re-renders no other row. */
 export function PositionRow({ position, brokerName, exitButton }: PositionRowProps) {
+  const navigation = useNavigation();
   const { symbol, instrument, product, quantity } = position;
   const { price, pnl, cost } = valuePosition(position, useLiveQuote(instrument?.symbol));
   const account = [product && formatProduct(product, instrument?.segment), brokerName].filter(Boolean).join(' · ');
 
   return (
     <ActionRow
+      onPress={instrument ? () => navigation.navigate('InstrumentTechnicals', { symbol }) : undefined}
       action={
         exitButton && <Button variant="text" label="Exit" accessibilityLabel={`Exit ${symbol}`} {...exitButton} />
       }
