@@ -174,7 +174,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginVertical: SPACING.xs,
     paddingLeft: SPACING.md,
     borderLeftWidth: 2,
-    borderLeftColor: colors.controlBorder,
+    borderLeftColor: colors.accent,
   },
   buttons: { marginLeft: -SPACING.md },
   dividerLine: { flex: 1, height: HAIRLINE_WIDTH, backgroundColor: colors.divider },

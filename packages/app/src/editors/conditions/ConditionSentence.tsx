@@ -112,7 +112,7 @@ function SideButton({ text, isSelected, isInvalid, onPress }: SideButtonProps) {
   return (
     <Touchable aria-selected={isSelected} feedback="fade" onPress={onPress} style={styles.sideTarget}>
       <View style={[styles.side, isSelected && styles.selectedSide, isInvalid && styles.invalidSide]}>
-        <Text variant="strong" color={text ? 'textStrong' : 'textMuted'} align="center">
+        <Text variant="strong" color={text ? 'textStrong' : 'textMuted'}>
           {text ?? 'Choose'}
         </Text>
       </View>
@@ -123,8 +123,9 @@ function SideButton({ text, isSelected, isInvalid, onPress }: SideButtonProps) {
 const useStyles = createThemedStyles((colors) => ({
   sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   comparator: { minHeight: MIN_TOUCH_SIZE },
-  sideTarget: { justifyContent: 'center', maxWidth: '100%' },
+  sideTarget: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xs },
   side: {
+    alignItems: 'center',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 7,
     borderWidth: 1,

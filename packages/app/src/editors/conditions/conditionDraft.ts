@@ -55,7 +55,7 @@ export function suggestRightOperands(catalogue: Catalogue, left: Operand): Sugge
   const name = indicator.short_name;
   const leftOutput = left.output ?? indicator.outputs[0]?.key;
   const suggestions: Suggestion[] = indicator.outputs
-    .filter((output) => output.key !== leftOutput)
+    .filter((output) => output.key !== leftOutput && output.plot === 'line')
     .map((output) => ({ title: `${output.label} line of ${name}`, operand: { ...left, output: output.key } }));
   const average = findIndicator(catalogue, AVERAGE_KEY);
   if (average && !left.source) {

@@ -3,9 +3,9 @@ import type { OperandFieldsProps } from './OperandFields';
 import type { Operand } from './operands';
 
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, Column, Row, Text } from '../../ui';
+import { Button, Column, Row, SPACING, Text } from '../../ui';
 import { findIndicator } from './catalogue';
 import { IndicatorPicker } from './IndicatorPicker';
 import { OperandFields } from './OperandFields';
@@ -52,18 +52,18 @@ export function OperandEditor({ value, isSelectable, suggestions, ...fieldProps 
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Column gap="lg" isPadded>
-        <Row gap="md" align="flex-start">
-          <Column gap="xs" isFlexible>
+        <View>
+          <Row justify="space-between" style={styles.titleRow}>
             <Text variant="heading">{indicator.name}</Text>
-            <Text variant="caption">{indicator.description}</Text>
-          </Column>
-          <Button
-            label="Change"
-            accessibilityLabel="Change indicator"
-            variant="text"
-            onPress={() => setOpenPicker('indicator')}
-          />
-        </Row>
+            <Button
+              label="Change"
+              accessibilityLabel="Change indicator"
+              variant="text"
+              onPress={() => setOpenPicker('indicator')}
+            />
+          </Row>
+          <Text variant="caption">{indicator.description}</Text>
+        </View>
         <OperandFields
           {...fieldProps}
           indicator={indicator}
@@ -74,3 +74,8 @@ export function OperandEditor({ value, isSelectable, suggestions, ...fieldProps 
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the button's own padding, so that its label lines up with the fields.
+  titleRow: { marginTop: -SPACING.md, marginRight: -SPACING.md },
+});
