@@ -15,7 +15,6 @@ from engine.backtest.instrument import InstrumentResult
 from engine.backtest.metrics import METRIC_FIELD_NAMES, compute_metrics, compute_period_metrics, sum_by_exit_reason
 from engine.backtest.trades import Trades, sum_trade_charges
 from engine.charges import Charges
-from engine.ist import SECONDS_PER_DAY
 
 JsonObject = dict[str, Any]
 
@@ -65,9 +64,9 @@ def build_breakdown(trades: Trades, summary: JsonObject, charges: JsonObject) ->
 
 
 def build_pnl_curve(rows: Sequence[BacktestRow], capital: float) -> list[JsonObject]:
-    """Return the downsampled P&L of all `rows` at each day's close, starting from 0 on the day before the first."""
+    """Return the downsampled P&L of all `rows` at each day's close, after an initial point of 0."""
     daily_pnl = sum_curves([load_daily_pnl(row.id) for row in rows])
-    timestamps = np.append(daily_pnl.timestamps[0] - SECONDS_PER_DAY, daily_pnl.timestamps)
+    timestamps = np.append(daily_pnl.timestamps[0], daily_pnl.timestamps)
     equity = downsample_equity(Curve(timestamps, capital + np.append(0, daily_pnl.values)))
     return build_points(equity.timestamps, equity.values - capital)
 

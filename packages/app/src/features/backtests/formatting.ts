@@ -28,6 +28,11 @@ export function formatDateRange(start: string, end: string): string {
   return `${formatDate(start)} to ${formatDate(end)}`;
 }
 
+/** The dates that had candles, which can be fewer than the dates chosen. */
+export function formatCoveredRange(summary: Schemas['BacktestSummary']): string {
+  return formatDateRange(summary.first_candle_time, summary.last_candle_time);
+}
+
 /** A 1D candle has a date but no meaningful time. */
 export function formatCandleTime(time: string, timeframe: Schemas['Backtest']['timeframe']): string {
   return timeframe === '1D' ? formatDate(time) : formatDateTime(time);

@@ -14,7 +14,7 @@ import {
   StatGrid,
   Text,
 } from '../../../ui';
-import { formatDateRange, formatWinRate } from '../formatting';
+import { formatCoveredRange, formatWinRate } from '../formatting';
 
 interface OverviewProps {
   summary: Schemas['BacktestSummary'];
@@ -33,9 +33,7 @@ export function Overview({ summary, children }: OverviewProps) {
             {formatSigned(summary.return_pct, formatPercent)} on {formatCompactMoney(summary.capital)}
           </Text>
         </Row>
-        <Text variant="caption">
-          Tested from {formatDateRange(summary.first_candle_time, summary.last_candle_time)}
-        </Text>
+        <Text variant="caption">Tested from {formatCoveredRange(summary)}</Text>
       </Column>
       {summary.trade_count > 0 && children}
       <StatGrid

@@ -12,7 +12,7 @@ import { ResultList } from './ResultList';
 export function BacktestResultScreen({ route, navigation }: ScreenProps<'BacktestResult'>) {
   const query = useBacktest(route.params.backtestId);
   const backtest = query.data;
-  const openSetup = () => backtest && navigation.replace('BacktestSetup', getSetupParams(backtest));
+  const openSetup = () => backtest && navigation.push('BacktestSetup', getSetupParams(backtest));
 
   return (
     <Screen
@@ -37,7 +37,7 @@ export function BacktestResultScreen({ route, navigation }: ScreenProps<'Backtes
               <FailureView
                 backtest={data}
                 onRetried={(backtestId) => navigation.setParams({ backtestId })}
-                onChangeDates={openSetup}
+                onChangeDates={() => navigation.replace('BacktestSetup', getSetupParams(data))}
               />
             )
           }

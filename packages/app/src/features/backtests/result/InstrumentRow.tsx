@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, formatPercent, ListRow, Row, SignedText, SPACING, StatGrid, Text } from '../../../ui';
-import { formatShortMoney, formatTradeRecord, NO_VALUE } from '../formatting';
+import { formatCoveredRange, formatShortMoney, formatTradeRecord, NO_VALUE } from '../formatting';
 
 const COLUMNS = [
   ['max_gain', 'Max gain'],
@@ -15,15 +15,17 @@ const COLUMNS = [
 
 interface InstrumentRowProps {
   row: Schemas['BacktestRow'];
+  combinedSummary: Schemas['BacktestSummary'];
 }
 
-export function InstrumentRow({ row }: InstrumentRowProps) {
+export function InstrumentRow({ row, combinedSummary }: InstrumentRowProps) {
   const navigation = useNavigation();
   const { symbol, summary } = row;
   if (!summary) {
     return <ListRow title={symbol} subtitle={row.skip_message} trailing={<Badge label="Skipped" color="warning" />} />;
   }
 
+  const coveredRange = formatCoveredRange(summary);
   const stats = COLUMNS.map(([key, label]) => ({
     label,
     value: <Text>{summary[key] === null ? NO_VALUE : formatShortMoney(summary[key])}</Text>,
@@ -40,6 +42,11 @@ export function InstrumentRow({ row }: InstrumentRowProps) {
       hasChevron
       onPress={() => navigation.navigate('BacktestInstrument', { rowId: row.id })}
     >
+      {coveredRange !== formatCoveredRange(combinedSummary) && (
+        <Text variant="caption" color="warning">
+          Prices only from {coveredRange}
+        </Text>
+      )}
       {summary.trade_count > 0 && (
         <View style={styles.stats}>
           <StatGrid isFlush stats={stats} columnCount={COLUMNS.length} />

@@ -35,19 +35,17 @@ export function ResultList({ query, backtest, summary, breakdown }: ResultListPr
       query={query}
       items={tab === 'instruments' ? sortRows(rows, order) : []}
       keyExtractor={(row) => row.id}
-      renderItem={({ item }) => <InstrumentRow row={item} />}
+      renderItem={({ item }) => <InstrumentRow row={item} combinedSummary={summary} />}
       ListHeaderComponent={
         <>
           <Overview summary={summary}>
             <CurveChart label="Total P&L curve" points={backtest.pnl_curve} />
           </Overview>
           {skippedCount > 0 && (
-            <Banner
-              message={`${skippedCount} of ${formatCount(rows.length, 'instrument')} skipped. The end of the list says why.`}
-            />
+            <Banner message={`${skippedCount} of ${formatCount(rows.length, 'instrument')} skipped. See why below.`} />
           )}
           <Tabs label="Result" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-          {tab === 'instruments' && rows.length > 1 && <SortBar order={order} onChange={setOrder} />}
+          {tab === 'instruments' && rows.length - skippedCount > 1 && <SortBar order={order} onChange={setOrder} />}
           {tab === 'analysis' && <Analysis backtest={backtest} summary={summary} breakdown={breakdown} />}
           {tab === 'rules' && <TestedRules backtest={backtest} />}
         </>

@@ -3,7 +3,7 @@ import type { Schemas } from '../../../api';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { formatPrice, ListRow, SignedText, Text } from '../../../ui';
+import { formatNumber, formatPrice, ListRow, SignedText, Text } from '../../../ui';
 import { EXIT_REASON_LABELS, formatCandleTime } from '../formatting';
 
 interface TradeRowProps {
@@ -14,10 +14,11 @@ interface TradeRowProps {
 
 export const TradeRow = memo(function TradeRow({ rowId, report: { backtest, segment }, trade }: TradeRowProps) {
   const navigation = useNavigation();
+  const order = `${backtest.side === 'buy' ? 'Buy' : 'Sell'} ${formatNumber(trade.quantity)}`;
   return (
     <ListRow
       title={formatCandleTime(trade.entry_time, backtest.timeframe)}
-      subtitle={`${backtest.side === 'buy' ? 'Buy' : 'Sell'} ${trade.quantity} at ${formatPrice(trade.entry_price, segment)}, exit ${formatPrice(trade.exit_price, segment)}`}
+      subtitle={`${order} at ${formatPrice(trade.entry_price, segment)}, exit ${formatPrice(trade.exit_price, segment)}`}
       trailing={
         <>
           <SignedText value={trade.pnl} />
