@@ -3352,6 +3352,12 @@ components:
           type: string
           nullable: true
           description: On 1D candles.
+        score:
+          type: number
+          format: double
+          maximum: 1
+          minimum: -1
+          nullable: true
         closes:
           type: array
           items:
@@ -3363,6 +3369,7 @@ components:
       - instrument
       - quote
       - rating
+      - score
     PaginatedBacktestList:
       type: object
       required:

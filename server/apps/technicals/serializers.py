@@ -75,6 +75,7 @@ class OverviewRowSerializer(serializers.Serializer):
     instrument = InstrumentSerializer()
     quote = QuoteSerializer(allow_null=True)
     rating = serializers.ChoiceField(get_enum_choices(Rating), allow_null=True, help_text="On 1D candles.")
+    score = serializers.FloatField(allow_null=True, min_value=-1, max_value=1)
     closes = serializers.ListField(child=serializers.FloatField(), help_text="The latest 1D closes, oldest first.")
 
 

@@ -43,6 +43,7 @@ class OverviewRow:
     instrument: Instrument
     quote: Quote | None
     rating: Rating | None
+    score: float | None
     closes: list[float]
 
 
@@ -61,7 +62,7 @@ def get_overview(instruments: Sequence[Instrument]) -> list[OverviewRow]:
         ratings = rate_instruments(list(uncached.values()), [Timeframe.DAY_1])
         for key, instrument in uncached.items():
             daily_rating = ratings[instrument.symbol][Timeframe.DAY_1]
-            trends[key] = (daily_rating.summary.rating, daily_rating.closes)
+            trends[key] = (daily_rating.summary.rating, daily_rating.summary.score, daily_rating.closes)
         cache.set_many({key: trends[key] for key in uncached}, DAILY_TREND_CACHE_SECONDS)
 
     quotes = get_quotes(instruments)

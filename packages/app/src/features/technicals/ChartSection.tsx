@@ -5,16 +5,18 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useChartData } from '../../editors/chart';
 import { IndicatorSheet } from '../../editors/indicators/IndicatorSheet';
 import { useIsOnline } from '../../state/connection';
 import { createPreferenceHook } from '../../state/preferences';
 import { Banner, Button, Chip, QueryView, Row, showToast, SPACING } from '../../ui';
-import { CHART_HEIGHT, LiveChart } from './LiveChart';
+import { LiveChart } from './LiveChart';
 
 const MAX_INDICATOR_COUNT = 5;
+const MIN_CHART_HEIGHT = 272;
+const WINDOW_HEIGHT_FRACTION = 0.42;
 
 const useChartOperands = createPreferenceHook<Operand[]>('chartIndicators', []);
 
@@ -27,6 +29,7 @@ interface ChartSectionProps {
 export function ChartSection({ symbol, timeframe }: ChartSectionProps) {
   const [operands, updateOperands] = useChartOperands();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const height = Math.max(MIN_CHART_HEIGHT, Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION));
   const { query, loadOlder } = useChartData({ symbol, timeframe, operands, isLive: useIsFocused() });
   // While offline, the screen already says when it was last updated.
   const dataUpdatedAt = useIsOnline() ? query.dataUpdatedAt : 0;
@@ -48,9 +51,17 @@ export function ChartSection({ symbol, timeframe }: ChartSectionProps) {
 
   return (
     <>
-      <View style={styles.chart}>
+      <View style={{ minHeight: height }}>
         <QueryView query={{ ...query, dataUpdatedAt }}>
-          {(data) => <LiveChart key={`${symbol}:${timeframe}`} symbol={symbol} data={data} onReachStart={loadOlder} />}
+          {(data) => (
+            <LiveChart
+              key={`${symbol}:${timeframe}`}
+              symbol={symbol}
+              data={data}
+              height={height}
+              onReachStart={loadOlder}
+            />
+          )}
         </QueryView>
       </View>
       <Row gap="none" isWrapping style={styles.chips}>
@@ -68,6 +79,5 @@ export function ChartSection({ symbol, timeframe }: ChartSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { minHeight: CHART_HEIGHT },
   chips: { columnGap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -8,15 +8,14 @@ import { useLiveQuote } from '../../api';
 import { applyQuote } from '../../editors/chart';
 import { useColors } from '../../ui';
 
-export const CHART_HEIGHT = 290;
-
 interface LiveChartProps {
   symbol: string;
   data: ChartData;
+  height: number;
   onReachStart: () => void;
 }
 
-export function LiveChart({ symbol, data, onReachStart }: LiveChartProps) {
+export function LiveChart({ symbol, data, height, onReachStart }: LiveChartProps) {
   const colors = useColors();
   const formingCandle = useFormingCandle(symbol, data.formingCandle);
   const candles = useMemo(() => data.candles.concat(formingCandle ?? []), [data.candles, formingCandle]);
@@ -26,7 +25,7 @@ export function LiveChart({ symbol, data, onReachStart }: LiveChartProps) {
       indicators={data.indicators}
       priceDecimals={data.priceDecimals}
       colors={colors}
-      height={CHART_HEIGHT}
+      height={height}
       onReachStart={onReachStart}
     />
   );

@@ -29,7 +29,7 @@ export function RatingGauge({ rating, score }: RatingGaugeProps) {
             d={buildBandPath(band.minScore, band.maxScore)}
             fill="none"
             stroke={colors[getRatingAppearance(band.rating).color]}
-            strokeOpacity={band.opacity}
+            strokeOpacity={band.rating === rating ? 1 : 0.4}
             strokeWidth={band.rating === rating ? ACTIVE_BAND_WIDTH : BAND_WIDTH}
           />
         ))}

@@ -4,12 +4,12 @@ export const GAUGE_RADIUS = 66;
 const BAND_GAP = 0.012;
 
 /** The score range of each rating. */
-export const GAUGE_BANDS: { rating: Rating; minScore: number; maxScore: number; opacity: number }[] = [
-  { rating: 'strong_sell', minScore: -1, maxScore: -0.5, opacity: 1 },
-  { rating: 'sell', minScore: -0.5, maxScore: -0.1, opacity: 0.5 },
-  { rating: 'neutral', minScore: -0.1, maxScore: 0.1, opacity: 0.5 },
-  { rating: 'buy', minScore: 0.1, maxScore: 0.5, opacity: 0.5 },
-  { rating: 'strong_buy', minScore: 0.5, maxScore: 1, opacity: 1 },
+export const GAUGE_BANDS: { rating: Rating; minScore: number; maxScore: number }[] = [
+  { rating: 'strong_sell', minScore: -1, maxScore: -0.5 },
+  { rating: 'sell', minScore: -0.5, maxScore: -0.1 },
+  { rating: 'neutral', minScore: -0.1, maxScore: 0.1 },
+  { rating: 'buy', minScore: 0.1, maxScore: 0.5 },
+  { rating: 'strong_buy', minScore: 0.5, maxScore: 1 },
 ];
 
 /** Returns the point of a score from -1 (left) to 1 (right), relative to the needle's pivot. */

@@ -47,7 +47,9 @@ function buildTechnicals({ query }: RecordedRequest): Schemas['Technicals'] {
 function createServices() {
   const services = createFakeServices();
   services.transport.respond('GET /technicals', buildTechnicals);
-  services.transport.respond('GET /technicals/overview', [{ instrument, quote, rating: 'buy', closes: [1, 2] }]);
+  services.transport.respond('GET /technicals/overview', [
+    { instrument, quote, rating: 'buy', score: 0.4, closes: [1, 2] },
+  ]);
   services.transport.respond('GET /candles', buildCandlePage({ contract: instrument }));
   return services;
 }
