@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@fortawesome/react-native',
   '@react-native',
   '@react-navigation',
+  'decode-uri-component',
   'filter-obj',
   'jotai',
   'query-string',
@@ -14,7 +15,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/scripts', '<rootDir>/src'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   // The first test of a run includes transforming React Native's lazily loaded modules.

@@ -1,0 +1,32 @@
+import type { Services } from '../services/Services';
+
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { Share } from 'react-native';
+
+import { createCrashReporter } from './crashReporter';
+import { keychainStore } from './keychainStore';
+import { createLinkService } from './linkService';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeWebView } from './NativeWebView';
+import { createNetworkService } from './networkService';
+import { createTransport } from './transport';
+
+/** Written by scripts/writeBuildSettings.mts. */
+interface BuildSettings {
+  apiUrl: string;
+  sentryDsn: string | null;
+}
+
+export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Services {
+  return {
+    crashReporter: createCrashReporter(sentryDsn),
+    transport: createTransport(apiUrl),
+    secureStore: keychainStore,
+    storage: createAsyncStorage('niyam'),
+    network: createNetworkService(),
+    links: createLinkService(),
+    shareText: async (message) => void (await Share.share({ message })),
+    WebView: NativeWebView,
+    DateTimePicker: NativeDateTimePicker,
+  };
+}
