@@ -61,10 +61,10 @@ test('a symbol stays subscribed until its last component leaves it', async () =>
   const { services } = await renderPrices('M&M', 'M&M');
   const [first, second] = screen.getAllByText('M&M none');
 
-  await fireEvent.press(first!);
+  await fireEvent.press(first);
   await expectSubscription(services, ['M&M', 'SBIN']);
 
-  await fireEvent.press(second!);
+  await fireEvent.press(second);
   await expectSubscription(services, ['SBIN']);
 });
 

@@ -74,6 +74,15 @@ export function ChartSection({ symbol, timeframe }: ChartSectionProps) {
         )}
       </Row>
       {statuses.map(({ error }, index) => error && <Banner key={index} tone="info" message={error} />)}
+      {isSheetOpen && (
+        <IndicatorSheet
+          value={null}
+          timeframe={timeframe}
+          purpose="chart"
+          onSubmit={addOperand}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }
