@@ -954,6 +954,25 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /plan:
+    get:
+      operationId: plan_retrieve
+      description: Return the plan in force now.
+      tags:
+      - plan
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /portfolio:
     get:
       operationId: portfolio_list
@@ -3529,6 +3548,32 @@ components:
           type: string
       required:
       - type
+    Plan:
+      type: object
+      properties:
+        state:
+          enum:
+          - trial
+          - paid
+          - expired
+          type: string
+        trial_ends_at:
+          type: string
+          format: date-time
+        ends_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null if the plan has no end, or an operator ended it.
+        remaining_day_count:
+          type: integer
+          nullable: true
+          description: Days until `ends_at`, rounded up.
+      required:
+      - ends_at
+      - remaining_day_count
+      - state
+      - trial_ends_at
     PongMessage:
       type: object
       description: The reply to a ping.

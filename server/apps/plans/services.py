@@ -1,15 +1,26 @@
 """The one place that decides what a user's plan allows."""
 
-from datetime import date, datetime
+import math
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from django.conf import settings
 from django.db.models import F
+from django.db.models.functions import Greatest
 from django.utils import timezone
 
 from apps.accounts.models import Plan, User
 from apps.plans.errors import PlanExpiredError, QuotaExceededError
 from apps.plans.models import Quota, UsageCounter
+
+
+@dataclass(frozen=True)
+class PlanStatus:
+    state: Plan
+    trial_ends_at: datetime
+    ends_at: datetime | None
+    remaining_day_count: int | None
 
 
 def get_plan_end(user: User) -> datetime | None:
@@ -22,6 +33,21 @@ def get_plan(user: User) -> Plan:
     if ends_at is not None and ends_at <= timezone.now():
         return Plan.EXPIRED
     return Plan(user.plan)
+
+
+def get_plan_status(user: User) -> PlanStatus:
+    # A plan that an operator has set to expired has no recorded end.
+    ends_at = None if user.plan == Plan.EXPIRED else get_plan_end(user)
+    day_count = None if ends_at is None else max(0, math.ceil((ends_at - timezone.now()) / timedelta(days=1)))
+    return PlanStatus(get_plan(user), user.trial_ends_at, ends_at, day_count)
+
+
+def extend_plan(user_id: UUID, duration: timedelta) -> None:
+    """Add `duration` to the plan's end, or to the current time if that end has passed."""
+    users = User.objects.filter(id=user_id)
+    now = timezone.now()
+    users.filter(plan=Plan.TRIAL).update(trial_ends_at=Greatest("trial_ends_at", now) + duration)
+    users.filter(plan=Plan.PAID, paid_until__isnull=False).update(paid_until=Greatest("paid_until", now) + duration)
 
 
 def require_active_plan(user: User) -> None:

@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/Services';
 import { createEmitter } from './emitter';
 import { FakeDateTimePicker, FakeWebView } from './fakeComponents';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakePlanService } from './fakePlanService';
 import { createFakeTransport } from './fakeTransport';
 import { createMemoryStore } from './memoryStore';
 
@@ -12,6 +13,7 @@ export type FakeServices = ReturnType<typeof createFakeServices>;
 export function createFakeServices() {
   const sharedTexts: string[] = [];
   const reportedErrors: unknown[] = [];
+  const planService = createFakePlanService();
   const services = {
     transport: createFakeTransport(),
     secureStore: createMemoryStore(),
@@ -19,10 +21,11 @@ export function createFakeServices() {
     network: createFakeNetwork(),
     links: createEmitter<string>(),
     crashReporter: { reportError: (error) => void reportedErrors.push(error) },
+    createPlanService: () => planService,
     shareText: async (text) => void sharedTexts.push(text),
     WebView: FakeWebView,
     DateTimePicker: FakeDateTimePicker,
   } satisfies Services;
   services.network.subscribe(services.transport.setReachable);
-  return { ...services, sharedTexts, reportedErrors };
+  return { ...services, planService, sharedTexts, reportedErrors };
 }

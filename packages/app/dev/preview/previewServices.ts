@@ -1,5 +1,6 @@
 import type { KeyValueStore, Services } from '../../src/services/Services';
 
+import { createServerPlanService } from '../../src/native/planService';
 import { createTransport } from '../../src/native/transport';
 import { showToast } from '../../src/ui';
 import { createFakeServices } from '../fakes/fakeServices';
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     secureStore: createBrowserStore('secureStore:'),
     storage: createBrowserStore('storage:'),
     crashReporter: { reportError: (error) => console.error(error) },
+    createPlanService: (sendRequest) => createServerPlanService(import.meta.env.API_URL, sendRequest),
     shareText: async (text) => showToast(`Shared: ${text}`),
     WebView: IframeWebView,
     DateTimePicker: BrowserDateTimePicker,

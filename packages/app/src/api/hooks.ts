@@ -1,3 +1,4 @@
+import type { PlanService } from '../services/PlanService';
 import type { Auth } from './auth';
 import type { ApiClient } from './client';
 import type { QuoteSubscriptions } from './quoteSubscriptions';
@@ -21,6 +22,10 @@ export function useApi(): ApiClient {
 
 export function useAuth(): Pick<Auth, 'signIn' | 'signOut' | 'refreshSession'> {
   return useRuntime().auth;
+}
+
+export function usePlanService(): PlanService {
+  return useRuntime().planService;
 }
 
 export function useSocket(): Pick<Socket, 'send' | 'subscribe'> {

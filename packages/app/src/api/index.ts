@@ -15,6 +15,7 @@ export {
 } from './brokers';
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
+export { PLAN_QUERY_KEY, usePlan } from './plan';
 export { PERSISTED_QUERY } from './queryPersistence';
 export { useInvalidateOnMessage } from './useInvalidateOnMessage';
 export { useLiveQuote } from './useLiveQuote';

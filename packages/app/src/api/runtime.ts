@@ -1,3 +1,4 @@
+import type { PlanService } from '../services/PlanService';
 import type { Services, Unsubscribe } from '../services/Services';
 import type { Store } from '../state/Store';
 import type { Auth } from './auth';
@@ -24,6 +25,7 @@ export interface Runtime {
   queryClient: QueryClient;
   auth: Auth;
   api: ApiClient;
+  planService: PlanService;
   socket: Socket;
   quoteSubscriptions: QuoteSubscriptions;
 }
@@ -34,6 +36,7 @@ export function createRuntime(services: Services, onSessionEnd: () => void): Run
   const queryClient = createQueryClient();
   const auth = createAuth({ services, store, sendRequest: createRequestSender(transport, store), onSessionEnd });
   const api = createApiClient(transport.baseUrl, auth.sendAuthorizedRequest);
+  const planService = services.createPlanService(auth.sendAuthorizedRequest);
   const socket = createSocket({
     transport,
     store,
@@ -41,7 +44,8 @@ export function createRuntime(services: Services, onSessionEnd: () => void): Run
     // The requests detect an outage, and stand in for live updates if only the WebSocket is blocked.
     onFailure: () => refetchQueries(queryClient),
   });
-  return { services, store, queryClient, auth, api, socket, quoteSubscriptions: createQuoteSubscriptions(socket) };
+  const quoteSubscriptions = createQuoteSubscriptions(socket);
+  return { services, store, queryClient, auth, api, planService, socket, quoteSubscriptions };
 }
 
 /** Loads the saved session and its cached data. Unreadable storage is reported and treated as empty. */

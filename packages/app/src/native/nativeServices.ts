@@ -9,6 +9,7 @@ import { createLinkService } from './linkService';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeWebView } from './NativeWebView';
 import { createNetworkService } from './networkService';
+import { createServerPlanService } from './planService';
 import { createTransport } from './transport';
 
 /** Written by scripts/writeBuildSettings.mts. */
@@ -25,6 +26,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     storage: createAsyncStorage('niyam'),
     network: createNetworkService(),
     links: createLinkService(),
+    createPlanService: (sendRequest) => createServerPlanService(apiUrl, sendRequest),
     shareText: async (message) => void (await Share.share({ message })),
     WebView: NativeWebView,
     DateTimePicker: NativeDateTimePicker,

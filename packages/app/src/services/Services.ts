@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PlanServiceFactory } from './PlanService';
 import type { Transport } from './Transport';
 
 export type Unsubscribe = () => void;
@@ -55,6 +56,7 @@ export interface Services {
   network: NetworkService;
   links: LinkService;
   crashReporter: CrashReporter;
+  createPlanService: PlanServiceFactory;
   /** Opens the system share sheet. */
   shareText: (text: string) => Promise<void>;
   WebView: ComponentType<WebViewProps>;

@@ -1,6 +1,7 @@
 import type { FeatureRoutes } from '../../ui';
 import type { BacktestSettings } from './setup/settings';
 
+import { withActivePlan } from '../../editors/plan';
 import { BacktestHistoryScreen } from './BacktestHistoryScreen';
 import { ProgressListener } from './ProgressListener';
 import { BacktestResultScreen } from './result/BacktestResultScreen';
@@ -25,7 +26,7 @@ export const backtestRoutes: FeatureRoutes = {
     BacktestHistory: BacktestHistoryScreen,
     BacktestInstrument: BacktestInstrumentScreen,
     BacktestResult: BacktestResultScreen,
-    BacktestSetup: BacktestSetupScreen,
+    BacktestSetup: withActivePlan(BacktestSetupScreen, 'New backtest'),
     BacktestTrade: BacktestTradeScreen,
   },
   links: { BacktestResult: 'backtests/:backtestId' },

@@ -3,6 +3,7 @@ import type { StrategyPrefill } from './builder/strategyValues';
 
 import { faChessKnight } from '@fortawesome/free-solid-svg-icons/faChessKnight';
 
+import { withActivePlan } from '../../editors/plan';
 import { StrategyBuilderScreen } from './builder/StrategyBuilderScreen';
 import { StrategyDetailScreen } from './detail/StrategyDetailScreen';
 import { LibraryCategoryScreen } from './library/LibraryCategoryScreen';
@@ -31,7 +32,7 @@ export const strategyRoutes: FeatureRoutes = {
     Library: LibraryScreen,
     LibraryCategory: LibraryCategoryScreen,
     TemplateDetail: TemplateDetailScreen,
-    StrategyBuilder: StrategyBuilderScreen,
+    StrategyBuilder: withActivePlan(StrategyBuilderScreen, 'Builder'),
     StrategyDetail: StrategyDetailScreen,
   },
   links: { Library: 'library', StrategyDetail: 'strategies/:strategyId' },

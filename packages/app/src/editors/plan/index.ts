@@ -1,0 +1,2 @@
+export { PlanExpiryNotice } from './PlanExpiryNotice';
+export { withActivePlan } from './withActivePlan';
