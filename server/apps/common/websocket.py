@@ -4,7 +4,9 @@ Each app declares its messages in `messages.py`, with `type = MessageTypeField("
 them as the unions `ServerMessage` and `ClientMessage`.
 """
 
+import asyncio
 import json
+from collections.abc import Iterable
 from uuid import UUID
 
 from asgiref.sync import async_to_sync
@@ -12,6 +14,10 @@ from channels.layers import get_channel_layer
 from django.db import transaction
 from rest_framework import serializers
 from rest_framework.utils.encoders import JSONEncoder
+
+MAX_CONCURRENT_SENDS = 20
+
+GroupEvent = tuple[str, dict[str, str]]
 
 
 class MessageTypeField(serializers.ChoiceField):
@@ -45,11 +51,29 @@ def send_user_message(user_id: UUID, message: ServerMessage) -> None:
 
     Delivery is best effort: a Redis error is logged, and the app refetches its data when it reconnects.
     """
-    send_group_event(get_user_group_name(user_id), {"type": "forward.message", "text": message.render_json()})
+    send_user_messages([(user_id, message)])
+
+
+def send_user_messages(messages: Iterable[tuple[UUID, ServerMessage]]) -> None:
+    """The bulk form of `send_user_message`: all the messages share one event loop and its Redis connections."""
+    send_group_events(
+        [
+            (get_user_group_name(user_id), {"type": "forward.message", "text": message.render_json()})
+            for user_id, message in messages
+        ]
+    )
 
 
 def send_group_event(group_name: str, event: dict[str, str]) -> None:
-    def send_event() -> None:
-        async_to_sync(get_channel_layer().group_send)(group_name, event)
+    send_group_events([(group_name, event)])
 
-    transaction.on_commit(send_event, robust=True)
+
+def send_group_events(group_events: list[GroupEvent]) -> None:
+    async def send_events() -> None:
+        channel_layer = get_channel_layer()
+        for index in range(0, len(group_events), MAX_CONCURRENT_SENDS):
+            batch = group_events[index : index + MAX_CONCURRENT_SENDS]
+            await asyncio.gather(*(channel_layer.group_send(group_name, event) for group_name, event in batch))
+
+    if group_events:
+        transaction.on_commit(lambda: async_to_sync(send_events)(), robust=True)

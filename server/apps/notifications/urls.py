@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.notifications import views
+
+urlpatterns = [
+    path("notifications", views.NotificationListView.as_view()),
+    path("notifications/read-all", views.InboxReadView.as_view()),
+    path("notifications/settings", views.AlertSettingsView.as_view()),
+    path("notifications/summary", views.InboxSummaryView.as_view()),
+    path("notifications/<uuid:notification_id>/read", views.NotificationReadView.as_view()),
+]

@@ -11,6 +11,9 @@ from apps.accounts.errors import SessionEndedError
 from apps.accounts.sessions import authenticate_access_token, get_session_group_name
 from apps.common.validation import validate_input
 from apps.common.websocket import get_user_group_name
+from apps.notifications.messages import AcknowledgeNotificationsMessage, NotificationsMessage
+from apps.notifications.selectors import get_missed_notifications
+from apps.notifications.services import acknowledge_notifications
 from apps.realtime.messages import AuthenticatedMessage, AuthenticateMessage, PongMessage, SubscribeQuotesMessage
 from apps.realtime.quote_subscription import QuoteSubscription
 
@@ -55,6 +58,8 @@ class AppConsumer(AsyncWebsocketConsumer):
                 await self.send(PongMessage({}).render_json())
             case {"type": "subscribe_quotes"}:
                 self.quote_subscription.set_symbols(validate_input(SubscribeQuotesMessage, message)["symbols"])
+            case {"type": "acknowledge_notifications"}:
+                await self.record_acknowledgement(validate_input(AcknowledgeNotificationsMessage, message))
             case _:
                 await self.close(CLOSE_CODE_BAD_MESSAGE)
 
@@ -62,9 +67,18 @@ class AppConsumer(AsyncWebsocketConsumer):
         session = await database_sync_to_async(authenticate_access_token)(access_token)
         self.authentication_timer.cancel()
         self.is_authenticated = True
+        self.user_id = session.user_id
         self.groups = [get_user_group_name(session.user_id), get_session_group_name(session.id)]
         await self.join_groups()
         await self.send(AuthenticatedMessage({}).render_json())
+        # Read after joining the groups, so that a notification created in between is not missed.
+        if notifications := await database_sync_to_async(get_missed_notifications)(self.user_id):
+            await self.send(NotificationsMessage({"notifications": notifications}).render_json())
+
+    async def record_acknowledgement(self, message: dict[str, Any]) -> None:
+        await database_sync_to_async(acknowledge_notifications)(
+            user_id=self.user_id, notification_ids=message["notification_ids"], device_token=message["device_token"]
+        )
 
     async def join_groups(self) -> None:
         """Add or renew the memberships, which expire after a day and do not survive a Redis restart."""
