@@ -787,6 +787,140 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /notifications:
+    get:
+      operationId: notifications_list
+      description: The user's inbox, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /notifications/{notification_id}/read:
+    post:
+      operationId: notifications_read_create
+      parameters:
+      - in: path
+        name: notification_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /notifications/read-all:
+    post:
+      operationId: notifications_read_all_create
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkAllReadRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /notifications/settings:
+    get:
+      operationId: notifications_settings_retrieve
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: notifications_settings_update
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertSettingsRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertSettings'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /notifications/summary:
+    get:
+      operationId: notifications_summary_retrieve
+      tags:
+      - notifications
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InboxSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /orders:
     get:
       operationId: orders_list
@@ -1311,6 +1445,51 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AcknowledgeNotificationsMessage:
+      type: object
+      description: The device has shown these notifications, so they need no email.
+      properties:
+        type:
+          enum:
+          - acknowledge_notifications
+          type: string
+        device_token:
+          type: string
+          maxLength: 64
+        notification_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - device_token
+      - notification_ids
+      - type
+    AlertSettings:
+      type: object
+      properties:
+        is_email_fallback_enabled:
+          type: boolean
+        email:
+          type: string
+          format: email
+          readOnly: true
+          nullable: true
+        email_fallback_delay_seconds:
+          type: integer
+          readOnly: true
+      required:
+      - email
+      - email_fallback_delay_seconds
+      - is_email_fallback_enabled
+    AlertSettingsRequest:
+      type: object
+      properties:
+        is_email_fallback_enabled:
+          type: boolean
+      required:
+      - is_email_fallback_enabled
     ApiError:
       type: object
       required:
@@ -2079,6 +2258,7 @@ components:
       - next_before
     ClientMessage:
       oneOf:
+      - $ref: '#/components/schemas/AcknowledgeNotificationsMessage'
       - $ref: '#/components/schemas/AuthenticateMessage'
       - $ref: '#/components/schemas/PingMessage'
       - $ref: '#/components/schemas/SubscribeQuotesMessage'
@@ -2525,6 +2705,13 @@ components:
       required:
       - redirect_url
       - url
+    InboxSummary:
+      type: object
+      properties:
+        unread_count:
+          type: integer
+      required:
+      - unread_count
     Indicator:
       type: object
       properties:
@@ -2850,6 +3037,16 @@ components:
       - code
       - state
       - verifier
+    MarkAllReadRequest:
+      type: object
+      properties:
+        until:
+          type: string
+          format: date-time
+          description: '`created_at` of the newest notification that the user has
+            seen.'
+      required:
+      - until
     NestedConditionGroup:
       type: object
       description: A group inside a group.
@@ -2884,6 +3081,67 @@ components:
       required:
       - conditions
       - logic
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        kind:
+          enum:
+          - entry
+          - exit
+          - scan
+          - warning
+          - info
+          type: string
+          readOnly: true
+        title:
+          type: string
+          readOnly: true
+        body:
+          type: string
+          readOnly: true
+        link:
+          type: string
+          readOnly: true
+          description: The niyam:// URL that the notification opens.
+        is_paper:
+          type: boolean
+          readOnly: true
+        is_read:
+          type: boolean
+          readOnly: true
+      required:
+      - body
+      - created_at
+      - id
+      - is_paper
+      - is_read
+      - kind
+      - link
+      - title
+    NotificationsMessage:
+      type: object
+      description: Notifications to show, oldest first. One that is not acknowledged
+        is sent again.
+      properties:
+        type:
+          enum:
+          - notifications
+          type: string
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - notifications
+      - type
     Operand:
       type: object
       description: One output of an indicator. An absent field has the catalogue's
@@ -3402,6 +3660,19 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedOrderList:
       type: object
       required:
@@ -3895,6 +4166,7 @@ components:
       oneOf:
       - $ref: '#/components/schemas/AuthenticatedMessage'
       - $ref: '#/components/schemas/BacktestProgressMessage'
+      - $ref: '#/components/schemas/NotificationsMessage'
       - $ref: '#/components/schemas/OrderUpdatedMessage'
       - $ref: '#/components/schemas/PongMessage'
       - $ref: '#/components/schemas/QuotesMessage'
