@@ -1,6 +1,6 @@
 import type { NetworkService } from '../../src/services/Services';
 
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/services/emitter';
 
 export interface FakeNetwork extends NetworkService {
   setConnected(isConnected: boolean): void;

@@ -1,9 +1,10 @@
 import type { Services } from '../../src/services/Services';
 
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/services/emitter';
 import { FakeDateTimePicker, FakeWebView } from './fakeComponents';
 import { createFakeNetwork } from './fakeNetwork';
 import { createFakePlanService } from './fakePlanService';
+import { createFakePushService } from './fakePushService';
 import { createFakeTransport } from './fakeTransport';
 import { createMemoryStore } from './memoryStore';
 
@@ -20,6 +21,7 @@ export function createFakeServices() {
     storage: createMemoryStore(),
     network: createFakeNetwork(),
     links: createEmitter<string>(),
+    push: createFakePushService(),
     crashReporter: { reportError: (error) => void reportedErrors.push(error) },
     createPlanService: () => planService,
     shareText: async (text) => void sharedTexts.push(text),

@@ -3,6 +3,7 @@ import type { KeyValueStore, Services } from '../../src/services/Services';
 import { createServerPlanService } from '../../src/native/planService';
 import { createTransport } from '../../src/native/transport';
 import { showToast } from '../../src/ui';
+import { createFakePushService } from '../fakes/fakePushService';
 import { createFakeServices } from '../fakes/fakeServices';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { IframeWebView } from './IframeWebView';
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     transport: createTransport(import.meta.env.API_URL),
     secureStore: createBrowserStore('secureStore:'),
     storage: createBrowserStore('storage:'),
+    push: createFakePushService(({ title }, open) => showToast(title, 'info', open)),
     crashReporter: { reportError: (error) => console.error(error) },
     createPlanService: (sendRequest) => createServerPlanService(import.meta.env.API_URL, sendRequest),
     shareText: async (text) => showToast(`Shared: ${text}`),

@@ -1,5 +1,6 @@
 export * from '../fakes/fakeServices';
 export { buildErrorResponse, type RecordedRequest } from '../fakes/fakeTransport';
+export * from './alertBuilders';
 export * from './builders';
 export * from './fields';
 export * from './marketBuilders';

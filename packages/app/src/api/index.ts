@@ -16,6 +16,7 @@ export {
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { PLAN_QUERY_KEY, usePlan } from './plan';
+export { useBackgroundConnection, useRequestPushPermission } from './pushHooks';
 export { PERSISTED_QUERY } from './queryPersistence';
 export { useInvalidateOnMessage } from './useInvalidateOnMessage';
 export { useLiveQuote } from './useLiveQuote';

@@ -14,6 +14,7 @@ import { hasNetworkAtom, isOnlineAtom } from '../state/connection';
 import { createAuth } from './auth';
 import { createApiClient } from './client';
 import { createRequestSender } from './http';
+import { startPushDelivery, watchPushState } from './pushDelivery';
 import { restoreQueries, startPersistingQueries } from './queryPersistence';
 import { createQuoteSubscriptions } from './quoteSubscriptions';
 import { createSocket } from './socket';
@@ -85,6 +86,8 @@ export function startUserSession({ services, store, queryClient, socket }: Runti
   socket.start();
   return combineUnsubscribes([
     socket.stop,
+    startPushDelivery(services, socket),
+    ...watchPushState(services, store),
     startPersistingQueries({ queryClient, storage: services.storage, store }),
     // Messages sent while the socket was down are lost.
     socket.subscribe('authenticated', () => {

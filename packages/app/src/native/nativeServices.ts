@@ -10,6 +10,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeWebView } from './NativeWebView';
 import { createNetworkService } from './networkService';
 import { createServerPlanService } from './planService';
+import { createPushService } from './pushService';
 import { createTransport } from './transport';
 
 /** Written by scripts/writeBuildSettings.mts. */
@@ -19,13 +20,15 @@ interface BuildSettings {
 }
 
 export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Services {
+  const storage = createAsyncStorage('niyam');
   return {
     crashReporter: createCrashReporter(sentryDsn),
     transport: createTransport(apiUrl),
     secureStore: keychainStore,
-    storage: createAsyncStorage('niyam'),
+    storage,
     network: createNetworkService(),
     links: createLinkService(),
+    push: createPushService(storage),
     createPlanService: (sendRequest) => createServerPlanService(apiUrl, sendRequest),
     shareText: async (message) => void (await Share.share({ message })),
     WebView: NativeWebView,

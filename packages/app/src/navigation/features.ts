@@ -1,5 +1,6 @@
 import type { FeatureRoutes } from '../ui';
 
+import { alertRoutes } from '../features/alerts/routes';
 import { authRoutes } from '../features/auth/routes';
 import { backtestRoutes } from '../features/backtests/routes';
 import { brokerRoutes } from '../features/brokers/routes';
@@ -10,6 +11,7 @@ import { technicalsRoutes } from '../features/technicals/routes';
 
 /** Every feature of the app. Header buttons and banners appear in this order. */
 export const FEATURES: FeatureRoutes[] = [
+  alertRoutes,
   authRoutes,
   backtestRoutes,
   brokerRoutes,

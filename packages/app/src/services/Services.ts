@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { PlanServiceFactory } from './PlanService';
+import type { PushService } from './PushService';
 import type { Transport } from './Transport';
 
 export type Unsubscribe = () => void;
@@ -55,6 +56,7 @@ export interface Services {
   storage: KeyValueStore;
   network: NetworkService;
   links: LinkService;
+  push: PushService;
   crashReporter: CrashReporter;
   createPlanService: PlanServiceFactory;
   /** Opens the system share sheet. */

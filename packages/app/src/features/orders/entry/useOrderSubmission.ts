@@ -6,6 +6,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { hasErrorCode, isBrokerLinkError } from '../../../api';
+import { generateUniqueId } from '../../../services/uniqueId';
 import { getOrderKey } from '../queries';
 
 export type OrderSender = (draft: OrderDraft) => Promise<Order>;
@@ -18,13 +19,13 @@ export type OrderSubmission = ReturnType<typeof useOrderSubmission>;
 export function useOrderSubmission(sendOrder: OrderSender) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const [idempotencyKey, setIdempotencyKey] = useState(generateIdempotencyKey);
+  const [idempotencyKey, setIdempotencyKey] = useState(generateUniqueId);
 
   return useMutation({
     mutationFn: (terms: OrderTerms) => sendOrder({ ...terms, idempotency_key: idempotencyKey }),
     onSuccess(order) {
       queryClient.setQueryData(getOrderKey(order.id), order);
-      if (order.status === 'rejected') setIdempotencyKey(generateIdempotencyKey());
+      if (order.status === 'rejected') setIdempotencyKey(generateUniqueId());
     },
     onError(error, { broker }) {
       if (isBrokerLinkError(error)) navigation.navigate('BrokerLink', { broker });
@@ -37,9 +38,4 @@ export function useOrderSubmission(sendOrder: OrderSender) {
 /** Returns true if the request failed in a way that leaves open whether the order was placed. */
 export function isOutcomeUnknown(error: unknown): boolean {
   return hasErrorCode(error, 'timeout', 'unreachable', 'server_error');
-}
-
-/** The key must be unique among one user's orders. It is not a secret. */
-function generateIdempotencyKey(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 }
