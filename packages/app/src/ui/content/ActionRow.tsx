@@ -18,7 +18,7 @@ export function ActionRow({ children, action, onPress }: ActionRowProps) {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={contentStyle}>
+        <Touchable onPress={onPress} style={contentStyle}>
           {children}
         </Touchable>
       ) : (

@@ -41,7 +41,7 @@ export function ListRow({ isDisabled, isChecked, accessibilityLabel, onPress, ..
       aria-checked={isChecked}
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

@@ -51,7 +51,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading || (requiresConnection && !isOnline)}
       feedback={variant === 'text' ? 'highlight' : 'fade'}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], isLoading && styles.loading]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}

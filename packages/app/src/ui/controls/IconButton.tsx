@@ -26,7 +26,7 @@ export function IconButton({ icon, label, onPress, color = 'text', badgeCount = 
     <Touchable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       <Icon icon={icon} color={color} size={18} />

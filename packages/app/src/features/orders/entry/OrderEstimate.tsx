@@ -77,7 +77,7 @@ function Figure({ label, value, onPress }: FigureProps) {
   );
   if (!onPress) return content;
   return (
-    <Touchable feedback="fade" onPress={() => onPress()}>
+    <Touchable feedback="fade" onPress={onPress}>
       {content}
     </Touchable>
   );
