@@ -343,6 +343,32 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /bots/{bot_id}:
+    get:
+      operationId: bots_retrieve
+      description: Each condition's values on the last checked candle, and why there
+        is no alert.
+      parameters:
+      - in: path
+        name: bot_id
+        schema:
+          type: integer
+        required: true
+      tags:
+      - bots
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BotExplanation'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /broker-links:
     post:
       operationId: broker_links_create
@@ -564,6 +590,298 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ConditionDescription'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployment-positions/{position_id}/stop-loss:
+    post:
+      operationId: deployment_positions_stop_loss_create
+      description: Place a stop-loss order at the broker, for the open quantity at
+        the position's current stop.
+      parameters:
+      - in: header
+        name: X-Broker-Token
+        schema:
+          type: string
+        description: The broker access token from the phone's keychain. Without it
+          the error is `broker_token_expired`.
+      - in: path
+        name: position_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployment-positions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StopLossInputRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments:
+    get:
+      operationId: deployments_list
+      description: '`is_monitoring` selects the active and paused deployments, and
+        the expired ones with an open position.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: is_monitoring
+        schema:
+          type: boolean
+          nullable: true
+      - in: query
+        name: state
+        schema:
+          enum:
+          - active
+          - paused
+          - stopped
+          - expired
+          type: string
+          minLength: 1
+      - in: query
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeploymentList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: deployments_create
+      tags:
+      - deployments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeployRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/{deployment_id}:
+    get:
+      operationId: deployments_retrieve
+      parameters:
+      - in: path
+        name: deployment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/{deployment_id}/pause:
+    post:
+      operationId: deployments_pause_create
+      description: Block entries. Exit alerts continue.
+      parameters:
+      - in: path
+        name: deployment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/{deployment_id}/resume:
+    post:
+      operationId: deployments_resume_create
+      parameters:
+      - in: path
+        name: deployment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/{deployment_id}/signals:
+    get:
+      operationId: deployments_signals_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: deployment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSignalList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/{deployment_id}/stop:
+    post:
+      operationId: deployments_stop_create
+      description: End all alerts. Open positions stay open.
+      parameters:
+      - in: path
+        name: deployment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/{deployment_id}/trades:
+    get:
+      operationId: deployments_trades_list
+      description: The closed positions, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: deployment_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDeploymentPositionList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /deployments/summary:
+    get:
+      operationId: deployments_summary_retrieve
+      tags:
+      - deployments
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentSummary'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1170,6 +1488,121 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /risk-limits:
+    get:
+      operationId: risk_limits_retrieve
+      tags:
+      - risk-limits
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RiskOverview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /risk-limits/{deployment_type}:
+    put:
+      operationId: risk_limits_update
+      parameters:
+      - in: path
+        name: deployment_type
+        schema:
+          type: string
+          enum:
+          - live
+          - paper
+        required: true
+      tags:
+      - risk-limits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RiskLimitsRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RiskOverview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /signals/{signal_id}:
+    get:
+      operationId: signals_retrieve
+      parameters:
+      - in: path
+        name: signal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signals
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignalDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /signals/{signal_id}/execute:
+    post:
+      operationId: signals_execute_create
+      description: Place the alert's order, as `POST /orders` does. The symbol, side
+        and product must be the alert's.
+      parameters:
+      - in: header
+        name: X-Broker-Token
+        schema:
+          type: string
+        description: The broker access token from the phone's keychain. Without it
+          the error is `broker_token_expired`.
+      - in: path
+        name: signal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDraftRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /strategies:
     get:
       operationId: strategies_list
@@ -1316,6 +1749,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/BacktestOptions'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /strategies/{strategy_id}/deployment-options:
+    get:
+      operationId: strategies_deployment_options_retrieve
+      description: The expiry times and contracts that a deployment would have now.
+      parameters:
+      - in: path
+        name: strategy_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - strategies
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeploymentOptions'
           description: ''
         4XX:
           $ref: '#/components/responses/Error'
@@ -1517,7 +1976,10 @@ components:
           - code_expired
           - code_incorrect
           - currency_declaration_required
+          - deployment_ended
+          - deployment_limit_reached
           - email_unavailable
+          - entry_blocked
           - exit_in_progress
           - holdings_authorisation_required
           - holdings_authorisation_unavailable
@@ -1530,11 +1992,14 @@ components:
           - order_already_submitted
           - order_not_cancellable
           - orders_still_open
+          - paper_only
           - permission_denied
           - plan_expired
           - position_closed
           - price_stale
           - quota_exceeded
+          - signal_already_executed
+          - signal_expired
           - stop_loss_not_cancelled
           - stop_loss_open
           - stop_price_crossed
@@ -2102,6 +2567,123 @@ components:
       required:
       - next_cursor
       - results
+    Bot:
+      type: object
+      description: One instrument of a deployment.
+      properties:
+        id:
+          type: integer
+        symbol:
+          type: string
+        instrument:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          description: The current contract, if `symbol` is dynamic.
+        status:
+          enum:
+          - watching
+          - entry_alerted
+          - order_working
+          - in_position
+          - exit_alerted
+          - awaiting_reset
+          - blocked
+          - market_closed
+          - feed_stale
+          - no_contract
+          - stopped
+          type: string
+        status_message:
+          type: string
+        signal_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: The alert that is waiting or being executed.
+        position:
+          allOf:
+          - $ref: '#/components/schemas/DeploymentPosition'
+          nullable: true
+        skip_reason:
+          enum:
+          - ''
+          - backfill
+          - stale_feed
+          - late
+          - outside_entry_hours
+          - max_trades
+          - zero_quantity
+          - contract_ending
+          - not_active
+          - plan_expired
+          - all_paused
+          - max_open_positions
+          - max_order_value
+          - daily_loss_limit
+          type: string
+          description: Of the last entry skipped since the last alert.
+        skip_message:
+          type: string
+        skipped_candle_timestamp:
+          type: integer
+          nullable: true
+      required:
+      - id
+      - instrument
+      - position
+      - signal_id
+      - skip_message
+      - skip_reason
+      - skipped_candle_timestamp
+      - status
+      - status_message
+      - symbol
+    BotExplanation:
+      type: object
+      properties:
+        bot:
+          $ref: '#/components/schemas/Bot'
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        answer:
+          type: string
+          description: One or two sentences that answer "Why no alert?".
+        candle_timestamp:
+          type: integer
+          nullable: true
+          description: The start of the last checked candle.
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/GroupResult'
+          nullable: true
+          description: Null if there is no candle.
+        exit:
+          allOf:
+          - $ref: '#/components/schemas/GroupResult'
+          nullable: true
+          description: Null if there is no candle or no exit condition.
+        operands:
+          type: array
+          items:
+            $ref: '#/components/schemas/Operand'
+          description: The strategy's indicators, for the chart.
+      required:
+      - answer
+      - bot
+      - candle_timestamp
+      - entry
+      - exit
+      - operands
+      - timeframe
     BrokerChoiceRequest:
       type: object
       properties:
@@ -2419,6 +3001,35 @@ components:
       - comparator
       - left
       - right
+    ConditionResult:
+      type: object
+      description: One condition on one candle. An undefined value is null, as is
+        the `right_label` of a pattern.
+      properties:
+        sentence:
+          type: string
+        left_label:
+          type: string
+        left_value:
+          type: number
+          format: double
+          nullable: true
+        right_label:
+          type: string
+          nullable: true
+        right_value:
+          type: number
+          format: double
+          nullable: true
+        is_met:
+          type: boolean
+      required:
+      - is_met
+      - left_label
+      - left_value
+      - right_label
+      - right_value
+      - sentence
     CurvePoint:
       type: object
       properties:
@@ -2431,6 +3042,327 @@ components:
       required:
       - timestamp
       - value
+    DeployRequest:
+      type: object
+      properties:
+        strategy_id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - live
+          - paper
+          type: string
+        validity:
+          enum:
+          - today
+          - 7_days
+          - 30_days
+          type: string
+      required:
+      - strategy_id
+      - type
+      - validity
+    Deployment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        strategy_id:
+          type: string
+          format: uuid
+          nullable: true
+        strategy_name:
+          type: string
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        symbols:
+          type: array
+          items:
+            type: string
+        type:
+          enum:
+          - live
+          - paper
+          type: string
+        state:
+          enum:
+          - active
+          - paused
+          - stopped
+          - expired
+          type: string
+        validity:
+          enum:
+          - today
+          - 7_days
+          - 30_days
+          type: string
+        deployed_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+        trade_count:
+          type: integer
+          description: Closed positions.
+        realised_pnl:
+          type: number
+          format: double
+          description: Of the closed positions, net of charges.
+        pnl:
+          type: number
+          format: double
+          description: '`realised_pnl` plus the `pnl` of each open position.'
+        open_positions:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeploymentPosition'
+          description: Empty once the deployment is stopped.
+      required:
+      - deployed_at
+      - expires_at
+      - id
+      - open_positions
+      - pnl
+      - realised_pnl
+      - side
+      - state
+      - stopped_at
+      - strategy_id
+      - strategy_name
+      - symbols
+      - timeframe
+      - trade_count
+      - type
+      - validity
+    DeploymentDetail:
+      type: object
+      properties:
+        deployment:
+          $ref: '#/components/schemas/Deployment'
+        snapshot:
+          $ref: '#/components/schemas/DescribedDefinition'
+        is_strategy_changed:
+          type: boolean
+          description: The strategy was edited after this deployment.
+        bots:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bot'
+      required:
+      - bots
+      - deployment
+      - is_strategy_changed
+      - snapshot
+    DeploymentOptions:
+      type: object
+      properties:
+        active_count:
+          type: integer
+        max_active_count:
+          type: integer
+        monitoring_count:
+          type: integer
+          description: Deployments that can still raise an alert.
+        validities:
+          type: array
+          items:
+            $ref: '#/components/schemas/ValidityOption'
+        dynamic_contracts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResolvedContract'
+      required:
+      - active_count
+      - dynamic_contracts
+      - max_active_count
+      - monitoring_count
+      - validities
+    DeploymentPosition:
+      type: object
+      description: What one entry signal bought or sold.
+      properties:
+        id:
+          type: string
+          format: uuid
+        deployment_id:
+          type: string
+          format: uuid
+        bot_id:
+          type: integer
+        instrument:
+          $ref: '#/components/schemas/Instrument'
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          - null
+          type: string
+          nullable: true
+          description: Null on paper.
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+        is_paper:
+          type: boolean
+        paper_position_id:
+          type: string
+          format: uuid
+          nullable: true
+        quantity:
+          type: integer
+        open_quantity:
+          type: integer
+        entry_price:
+          type: number
+          format: double
+        opened_at:
+          type: string
+          format: date-time
+        stop_price:
+          type: number
+          format: double
+        target_price:
+          type: number
+          format: double
+        has_stop_trailed:
+          type: boolean
+        deadline_timestamp:
+          type: integer
+          nullable: true
+          description: The square-off, roll or expiry time.
+        deadline_reason:
+          enum:
+          - ''
+          - entry_condition
+          - exit_condition
+          - stop_loss
+          - trailing_stop
+          - target
+          - square_off
+          - contract_roll
+          - contract_expiry
+          type: string
+        stop_order:
+          allOf:
+          - $ref: '#/components/schemas/Order'
+          nullable: true
+          description: The working stop-loss order at the broker.
+        exit_price:
+          type: number
+          format: double
+          nullable: true
+        exit_reason:
+          enum:
+          - ''
+          - entry_condition
+          - exit_condition
+          - stop_loss
+          - trailing_stop
+          - target
+          - square_off
+          - contract_roll
+          - contract_expiry
+          type: string
+          description: Blank if no alert closed it.
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+        charges:
+          type: number
+          format: double
+          description: Estimated, for the exited quantity.
+        last_price:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+          description: Net of charges, as if the open quantity closed at `last_price`.
+      required:
+      - bot_id
+      - broker
+      - charges
+      - closed_at
+      - deadline_reason
+      - deadline_timestamp
+      - deployment_id
+      - entry_price
+      - exit_price
+      - exit_reason
+      - has_stop_trailed
+      - id
+      - instrument
+      - is_paper
+      - last_price
+      - open_quantity
+      - opened_at
+      - paper_position_id
+      - pnl
+      - product
+      - quantity
+      - side
+      - stop_order
+      - stop_price
+      - target_price
+    DeploymentSummary:
+      type: object
+      properties:
+        active_count:
+          type: integer
+        max_active_count:
+          type: integer
+        monitoring_count:
+          type: integer
+          description: Deployments that can still raise an alert.
+      required:
+      - active_count
+      - max_active_count
+      - monitoring_count
+    DeploymentUpdatedMessage:
+      type: object
+      description: A deployment or one of its positions changed. A new signal is announced
+        by its notification instead.
+      properties:
+        type:
+          enum:
+          - deployment_updated
+          type: string
+        deployment_id:
+          type: string
+          format: uuid
+      required:
+      - deployment_id
+      - type
     DescribedDefinition:
       type: object
       description: A definition with the sentences of its conditions. It also reads
@@ -2692,6 +3624,21 @@ components:
       - neutral_count
       - rating
       - sell_count
+    GroupResult:
+      type: object
+      properties:
+        sentence:
+          type: string
+        is_met:
+          type: boolean
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionResult'
+      required:
+      - conditions
+      - is_met
+      - sentence
     HostedPage:
       type: object
       properties:
@@ -3660,6 +4607,32 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedDeploymentList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deployment'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedDeploymentPositionList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/DeploymentPosition'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedNotificationList:
       type: object
       required:
@@ -3683,6 +4656,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Order'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedSignalList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Signal'
         next_cursor:
           type: string
           nullable: true
@@ -4046,6 +5032,108 @@ components:
           maxLength: 1000
       required:
       - refresh_token
+    ResolvedContract:
+      type: object
+      properties:
+        symbol:
+          type: string
+        contract:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          nullable: true
+      required:
+      - contract
+      - symbol
+    RiskLimits:
+      type: object
+      description: Null means no limit.
+      properties:
+        is_paused:
+          type: boolean
+          description: Pause all.
+        max_open_positions:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          nullable: true
+        max_order_value:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+          nullable: true
+        daily_loss_limit:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+          nullable: true
+      required:
+      - daily_loss_limit
+      - is_paused
+      - max_open_positions
+      - max_order_value
+    RiskLimitsRequest:
+      type: object
+      description: Null means no limit.
+      properties:
+        is_paused:
+          type: boolean
+          description: Pause all.
+        max_open_positions:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          nullable: true
+        max_order_value:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+          nullable: true
+        daily_loss_limit:
+          type: number
+          format: double
+          maximum: 10000000000
+          minimum: 1
+          nullable: true
+      required:
+      - daily_loss_limit
+      - is_paused
+      - max_open_positions
+      - max_order_value
+    RiskOverview:
+      type: object
+      properties:
+        live:
+          $ref: '#/components/schemas/RiskStatus'
+        paper:
+          $ref: '#/components/schemas/RiskStatus'
+      required:
+      - live
+      - paper
+    RiskStatus:
+      type: object
+      properties:
+        limits:
+          $ref: '#/components/schemas/RiskLimits'
+        open_position_count:
+          type: integer
+          description: Includes working entry orders.
+        daily_pnl:
+          type: number
+          format: double
+          description: Positions closed today, plus the open positions' total if a
+            loss.
+        block_message:
+          type: string
+          nullable: true
+          description: The limit that blocks every entry now.
+      required:
+      - block_message
+      - daily_pnl
+      - limits
+      - open_position_count
     SaveStrategyRequest:
       type: object
       description: The rules that decide a position's quantity and square-off time.
@@ -4166,6 +5254,7 @@ components:
       oneOf:
       - $ref: '#/components/schemas/AuthenticatedMessage'
       - $ref: '#/components/schemas/BacktestProgressMessage'
+      - $ref: '#/components/schemas/DeploymentUpdatedMessage'
       - $ref: '#/components/schemas/NotificationsMessage'
       - $ref: '#/components/schemas/OrderUpdatedMessage'
       - $ref: '#/components/schemas/PongMessage'
@@ -4187,6 +5276,165 @@ components:
       - is_new_user
       - refresh_token
       - user
+    Signal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        deployment_id:
+          type: string
+          format: uuid
+          readOnly: true
+        bot_id:
+          type: integer
+          readOnly: true
+        strategy_name:
+          type: string
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+        is_paper:
+          type: boolean
+        symbol:
+          type: string
+        instrument:
+          allOf:
+          - $ref: '#/components/schemas/Instrument'
+          readOnly: true
+        kind:
+          enum:
+          - entry
+          - exit
+          type: string
+          readOnly: true
+        reason:
+          enum:
+          - entry_condition
+          - exit_condition
+          - stop_loss
+          - trailing_stop
+          - target
+          - square_off
+          - contract_roll
+          - contract_expiry
+          type: string
+          readOnly: true
+        reason_label:
+          type: string
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+          readOnly: true
+        price:
+          type: number
+          format: double
+          readOnly: true
+        quantity:
+          type: integer
+          readOnly: true
+        candle_timestamp:
+          type: integer
+          readOnly: true
+          description: The start of the candle, in Unix seconds.
+        triggered_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The end of an entry alert's execution window. An exit alert
+            lasts while its position is open.
+          readOnly: true
+        status:
+          enum:
+          - actionable
+          - order_working
+          - filled
+          - expired
+          - position_closed
+          type: string
+        acted:
+          type: boolean
+          readOnly: true
+      required:
+      - acted
+      - bot_id
+      - candle_timestamp
+      - deployment_id
+      - expires_at
+      - id
+      - instrument
+      - is_paper
+      - kind
+      - price
+      - product
+      - quantity
+      - reason
+      - reason_label
+      - side
+      - status
+      - strategy_name
+      - symbol
+      - timeframe
+      - triggered_at
+    SignalDetail:
+      type: object
+      properties:
+        signal:
+          $ref: '#/components/schemas/Signal'
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionResult'
+        order:
+          allOf:
+          - $ref: '#/components/schemas/Order'
+          nullable: true
+          description: The latest order, or the paper fill.
+        position:
+          allOf:
+          - $ref: '#/components/schemas/DeploymentPosition'
+          nullable: true
+        stop_price:
+          type: number
+          format: double
+          description: The position's, or the one that a fill at the signal price
+            gives.
+        target_price:
+          type: number
+          format: double
+        operands:
+          type: array
+          items:
+            $ref: '#/components/schemas/Operand'
+          description: The strategy's indicators, for the chart.
+      required:
+      - conditions
+      - operands
+      - order
+      - position
+      - signal
+      - stop_price
+      - target_price
     SourceOperand:
       type: object
       description: An operand that is the input series of another.
@@ -4295,6 +5543,16 @@ components:
       - page
       - state
       - verifier
+    StopLossInputRequest:
+      type: object
+      properties:
+        idempotency_key:
+          type: string
+          minLength: 8
+          maxLength: 64
+          pattern: ^[A-Za-z0-9_-]+$
+      required:
+      - idempotency_key
     Strategy:
       type: object
       description: A user's strategy.
@@ -4954,6 +6212,21 @@ components:
       - display_name
       - email
       - id
+    ValidityOption:
+      type: object
+      properties:
+        validity:
+          enum:
+          - today
+          - 7_days
+          - 30_days
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - expires_at
+      - validity
   securitySchemes:
     accessToken:
       type: http

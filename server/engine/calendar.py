@@ -55,6 +55,14 @@ class TradingCalendar:
         session = self.get_session(to_date(timestamp))
         return session is not None and session.open_timestamp <= timestamp < session.close_timestamp
 
+    def get_next_session(self, timestamp: float) -> Session:
+        """Return the first session that closes after `timestamp`."""
+        day = to_date(timestamp)
+        session = self.get_session(day)
+        if session and timestamp < session.close_timestamp:
+            return session
+        return self.get_candle_session(self.add_trading_days(day, 1))
+
     def add_trading_days(self, day: date, day_count: int) -> date:
         """Return the date `day_count` sessions after `day`, or before it if `day_count` is negative."""
         step = timedelta(days=1 if day_count > 0 else -1)

@@ -5,11 +5,10 @@ from django.http import Http404
 from apps.backtests.models import BacktestRow
 from apps.backtests.reports import JsonObject, build_points
 from apps.backtests.storage import load_equity, load_trades
+from apps.conditions.selectors import list_chart_operands
 from apps.strategies.snapshots import parse_snapshot
 from engine.backtest.trades import Trades
 from engine.charges import Charges
-from engine.conditions import Operand, build_operand, serialize_operand
-from engine.indicators import CANDLE_FIELD_KEYS
 
 TRADE_PAGE_SIZE = 100
 
@@ -44,12 +43,8 @@ def load_trade_report(row: BacktestRow, number: int) -> JsonObject:
         "symbol": started_contracts[-1]["symbol"],
         "trade": trade,
         "charges": Charges(*(trade[name] for name in Charges._fields)),
-        "operands": [serialize_operand(operand) for operand in operands if not is_drawn_by_candles(operand)],
+        "operands": list_chart_operands(operands),
     }
-
-
-def is_drawn_by_candles(operand: Operand) -> bool:
-    return operand.key in CANDLE_FIELD_KEYS and operand._replace(offset=0) == build_operand(operand.key)
 
 
 def build_trade_records(trades: Trades, first_number: int = 1) -> list[JsonObject]:

@@ -1,7 +1,8 @@
 """Simulated fills and positions. Nothing here calls a broker."""
 
+from collections.abc import Collection
 from datetime import datetime
-from typing import NamedTuple
+from typing import NamedTuple, Protocol
 
 import numpy as np
 from django.db import IntegrityError, transaction
@@ -9,7 +10,6 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.brokers.selectors import get_charges_broker
-from apps.common.websocket import send_user_message
 from apps.market.models import Instrument
 from apps.orders.checks import get_tradable_price
 from apps.orders.events import paper_position_closed
@@ -18,6 +18,18 @@ from apps.orders.models import Order, OrderSource, PaperPosition
 from engine.charges import compute_charges, get_charge_rates
 from engine.markets import Broker, HoldingMode, Segment, Side
 from integrations.broker_types import OrderStatus, OrderType
+
+EXIT_FIELDS = ["exit_order", "exit_price", "closed_at", "gross_pnl", "charges"]
+
+
+class FilledEntry(Protocol):
+    """The fields that a `PaperPosition` shares with a deployment's position."""
+
+    instrument: Instrument
+    side: str
+    charges_broker: str
+    entry_price: float
+    created_at: datetime
 
 
 class PaperResult(NamedTuple):
@@ -51,17 +63,10 @@ def open_paper_position(
         entry_price=price,
         created_at=filled_at or timezone.now(),
     )
+    fill_paper_entry(position, idempotency_key)
     try:
         with transaction.atomic():
-            position.entry_order = create_paper_order(
-                position,
-                idempotency_key=idempotency_key,
-                source=OrderSource.SIGNAL,
-                side=side,
-                price=price,
-                filled_at=position.created_at,
-            )
-            position.save(force_insert=True)
+            save_paper_positions([position])
     except IntegrityError:
         if existing_position := user.paper_positions.filter(entry_order__idempotency_key=idempotency_key).first():
             return existing_position
@@ -82,18 +87,8 @@ def close_paper_position(
     if position.closed_at:
         return position
 
-    position.closed_at = filled_at or timezone.now()
-    position.exit_price = price
-    position.gross_pnl, position.charges = compute_paper_result(position, price, position.closed_at)
-    position.exit_order = create_paper_order(
-        position,
-        idempotency_key=f"paper-exit:{position.id}",
-        source=source,
-        side=Side(position.side).opposite,
-        price=price,
-        filled_at=position.closed_at,
-    )
-    position.save()
+    fill_paper_exit(position, price=price, source=source, filled_at=filled_at or timezone.now())
+    save_paper_positions([position])
     paper_position_closed.send(PaperPosition, position=position)
     return position
 
@@ -105,10 +100,51 @@ def exit_paper_position(position: PaperPosition) -> PaperPosition:
     return close_paper_position(position, price=get_tradable_price(position.instrument), source=OrderSource.MANUAL)
 
 
-def create_paper_order(
+def fill_paper_entry(position: PaperPosition, idempotency_key: str) -> None:
+    """Give a new `position` its entry order, without saving either."""
+    position.entry_order = build_paper_order(
+        position,
+        idempotency_key=idempotency_key,
+        source=OrderSource.SIGNAL,
+        side=Side(position.side),
+        price=position.entry_price,
+        filled_at=position.created_at,
+    )
+
+
+def fill_paper_exit(position: PaperPosition, *, price: float, source: OrderSource, filled_at: datetime) -> None:
+    """Close an open `position` that is new or locked, without saving it or its exit order."""
+    position.closed_at = filled_at
+    position.exit_price = price
+    position.gross_pnl, position.charges = compute_paper_result(position, price, filled_at)
+    position.exit_order = build_paper_order(
+        position,
+        idempotency_key=f"paper-exit:{position.id}",
+        source=source,
+        side=Side(position.side).opposite,
+        price=price,
+        filled_at=filled_at,
+    )
+
+
+def save_paper_positions(positions: Collection[PaperPosition]) -> None:
+    """Save `positions` and their new orders in two queries, and send each user one message."""
+    orders = [order for position in positions for order in list_unsaved_orders(position)]
+    Order.objects.bulk_create(orders)
+    PaperPosition.objects.bulk_create(positions, update_conflicts=True, unique_fields=["id"], update_fields=EXIT_FIELDS)
+    last_order_by_user_id = {order.user_id: order for order in orders}
+    send_user_messages((user_id, OrderUpdatedMessage(order)) for user_id, order in last_order_by_user_id.items())
+
+
+def list_unsaved_orders(position: PaperPosition) -> list[Order]:
+    entry_orders = [position.entry_order] if position._state.adding else []
+    return [*entry_orders, position.exit_order] if position.exit_order else entry_orders
+
+
+def build_paper_order(
     position: PaperPosition, *, idempotency_key: str, source: OrderSource, side: Side, price: float, filled_at: datetime
 ) -> Order:
-    order = Order.objects.create(
+    return Order(
         user_id=position.user_id,
         idempotency_key=idempotency_key,
         source=source,
@@ -126,24 +162,26 @@ def create_paper_order(
         average_price=price,
         created_at=filled_at,
     )
-    send_user_message(position.user_id, OrderUpdatedMessage(order))
-    return order
 
 
 def compute_paper_result(position: PaperPosition, exit_price: float, exit_time: datetime) -> PaperResult:
-    """Return the result of closing `position`. A round trip within one date pays intraday rates."""
-    instrument, side = position.instrument, Side(position.side)
-    unit_count = position.quantity * instrument.contract_multiplier
-    is_same_date = timezone.localdate(position.created_at) == timezone.localdate(exit_time)
+    return compute_round_trip(position, quantity=position.quantity, exit_price=exit_price, exit_time=exit_time)
+
+
+def compute_round_trip(entry: FilledEntry, *, quantity: int, exit_price: float, exit_time: datetime) -> PaperResult:
+    """Return the result of closing `quantity` of `entry`. A round trip within one date pays intraday rates."""
+    instrument, side = entry.instrument, Side(entry.side)
+    unit_count = quantity * instrument.contract_multiplier
+    is_same_date = timezone.localdate(entry.created_at) == timezone.localdate(exit_time)
     rates = get_charge_rates(
-        Broker(position.charges_broker),
+        Broker(entry.charges_broker),
         Segment(instrument.segment),
         HoldingMode.INTRADAY if is_same_date else HoldingMode.OVERNIGHT,
     )
-    turnovers = {side: position.entry_price * unit_count, side.opposite: exit_price * unit_count}
+    turnovers = {side: entry.entry_price * unit_count, side.opposite: exit_price * unit_count}
     charges = compute_charges(rates, np.array([turnovers[Side.BUY]]), np.array([turnovers[Side.SELL]]))
     return PaperResult(
-        gross_pnl=side.sign * (exit_price - position.entry_price) * unit_count, charges=float(charges.total[0])
+        gross_pnl=side.sign * (exit_price - entry.entry_price) * unit_count, charges=float(charges.total[0])
     )
 
 

@@ -1,0 +1,116 @@
+"""Turns a tap on an alert into a broker order. `fills` applies what the broker then reports."""
+
+from dataclasses import replace
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+from rest_framework.exceptions import ValidationError
+
+from apps.accounts.models import User
+from apps.deployments.choices import DeploymentState, SignalStatus, SkipReason
+from apps.deployments.errors import EntryBlockedError, PaperOnlyError, SignalExecutedError, SignalExpiredError
+from apps.deployments.locks import lock_users
+from apps.deployments.models import Position, Signal
+from apps.deployments.risk import find_account_block, load_risk_status
+from apps.deployments.selectors import get_position, get_signal, select_working_entries
+from apps.orders.checks import get_tradable_price
+from apps.orders.drafts import OrderDraft, build_stop_loss_draft
+from apps.orders.errors import IdempotencyKeyReusedError, PositionClosedError
+from apps.orders.models import Order, OrderSource
+from apps.orders.placement import send_order, store_order
+from apps.orders.selectors import find_submitted_order
+from integrations.broker_types import OrderType
+
+POSITION_CLOSED_MESSAGE = "This position is already closed, so no order was sent."
+
+
+def execute_signal(*, user: User, signal_id: UUID, draft: OrderDraft, access_token: str) -> Order:
+    """Place the order of a live signal. The user's lock makes the check and the stored order one step."""
+    with transaction.atomic():
+        lock_users([user.id])
+        signal = get_signal(user, signal_id)
+        draft = build_signal_draft(signal, draft)
+        submitted_order = find_submitted_order(user, draft.idempotency_key)
+        if submitted_order is None:
+            check_executable(signal, draft)
+        elif submitted_order != signal.order:
+            raise IdempotencyKeyReusedError
+        signal.order = store_order(user=user, draft=draft)
+        signal.save(update_fields=["order"])
+
+    if signal.position and not signal.is_entry:
+        return send_exit(signal.order, signal.position, access_token)
+    return send_order(signal.order, access_token=access_token)
+
+
+def build_signal_draft(signal: Signal, draft: OrderDraft) -> OrderDraft:
+    if signal.deployment.is_paper:
+        raise PaperOnlyError
+    entry_order = signal.position.entry_order if signal.position and not signal.is_entry else None
+    matches_by_field = {
+        "symbol": draft.instrument == signal.instrument,
+        "side": draft.side == signal.side,
+        "product": draft.product == signal.deployment.snapshot["holding_mode"],
+        "broker": entry_order is None or draft.broker == entry_order.broker,
+    }
+    if mismatched_fields := [field for field, is_match in matches_by_field.items() if not is_match]:
+        raise ValidationError(dict.fromkeys(mismatched_fields, "This cannot be changed when you execute an alert."))
+    return replace(draft, source=OrderSource.SIGNAL, is_exit=not signal.is_entry, entry_order=entry_order)
+
+
+def check_executable(signal: Signal, draft: OrderDraft) -> None:
+    match signal.status:
+        case SignalStatus.ORDER_WORKING | SignalStatus.FILLED:
+            raise SignalExecutedError
+        case SignalStatus.EXPIRED:
+            raise SignalExpiredError
+        case SignalStatus.POSITION_CLOSED:
+            raise PositionClosedError(POSITION_CLOSED_MESSAGE)
+    if signal.is_entry:
+        check_entry_allowed(signal, draft)
+
+
+def check_entry_allowed(signal: Signal, draft: OrderDraft) -> None:
+    """Repeat the checks whose result can have changed since the alert, with the quantity that the user confirmed."""
+    deployment = signal.deployment
+    if deployment.state != DeploymentState.ACTIVE or deployment.expires_at <= timezone.now():
+        raise EntryBlockedError(SkipReason.NOT_ACTIVE.label)
+    if (
+        select_working_entries().filter(bot=signal.bot_id).exists()
+        or Position.objects.filter(bot=signal.bot_id, closed_at=None).exists()
+    ):
+        raise EntryBlockedError
+    price = float(draft.limit_price or get_tradable_price(signal.instrument))
+    order_value = price * draft.quantity * signal.instrument.contract_multiplier
+    if reason := find_account_block(deployment.user, load_risk_status(deployment.user, deployment.type), order_value):
+        raise EntryBlockedError(reason.label)
+
+
+def place_stop_loss(*, user: User, position_id: UUID, idempotency_key: str, access_token: str) -> Order:
+    position = get_position(user, position_id)
+    if position.is_paper:
+        raise PaperOnlyError
+    # A retry is matched by its key alone, because the stop can have trailed since the first request.
+    order = find_submitted_order(user, idempotency_key)
+    if order is None:
+        if position.closed_at:
+            raise PositionClosedError(POSITION_CLOSED_MESSAGE)
+        draft = build_stop_loss_draft(
+            position.entry_order,
+            idempotency_key=idempotency_key,
+            quantity=position.open_quantity,
+            stop_price=position.stop_price,
+        )
+        order = store_order(user=user, draft=draft)
+    elif (order.entry_order_id, order.order_type) != (position.entry_order_id, OrderType.STOP_LOSS):
+        raise IdempotencyKeyReusedError
+    return send_exit(order, position, access_token)
+
+
+def send_exit(order: Order, position: Position, access_token: str) -> Order:
+    def get_remaining_quantity() -> int:
+        position.refresh_from_db()
+        return position.open_quantity
+
+    return send_order(order, access_token=access_token, get_remaining_quantity=get_remaining_quantity)
