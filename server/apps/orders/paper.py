@@ -10,6 +10,7 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.brokers.selectors import get_charges_broker
+from apps.common.websocket import send_user_messages
 from apps.market.models import Instrument
 from apps.orders.checks import get_tradable_price
 from apps.orders.events import paper_position_closed
