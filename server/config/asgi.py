@@ -8,8 +8,10 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 http_application = get_asgi_application()
 
-from apps.realtime.consumers import AppConsumer  # noqa: E402  Models can be imported only after Django is set up.
+# Models can be imported only after Django is set up.
+from apps.operations.middleware import BodySizeLimitMiddleware  # noqa: E402
+from apps.realtime.consumers import AppConsumer  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter([path("ws", AppConsumer.as_asgi())])}
+    {"http": BodySizeLimitMiddleware(http_application), "websocket": URLRouter([path("ws", AppConsumer.as_asgi())])}
 )

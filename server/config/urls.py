@@ -1,7 +1,16 @@
+from functools import partial
+
 from django.contrib import admin
 from django.urls import include, path
 
+from apps.operations.views import render_error, throttle_admin_login
+
+handler400 = partial(render_error, status_code=400)
+handler404 = partial(render_error, status_code=404)
+handler500 = partial(render_error, status_code=500)
+
 urlpatterns = [
+    path("admin/login/", throttle_admin_login),
     path("admin/", admin.site.urls),
     path("", include("apps.accounts.urls")),
     path("", include("apps.backtests.urls")),

@@ -27,6 +27,7 @@ SERVER_VARIABLES = {
     # Every development and test sign-in comes from the loopback address.
     "EMAIL_CODE_CLIENT_RATE": "600/hour",
     "EMAIL_HOST": "localhost",
+    "LOG_LEVEL": "WARNING",
     "MEDIA_ROOT": str(STATE_DIRECTORY / "media"),
     "REDIS_URL": "redis://localhost:6379/0",
     "SECRET_KEY": "development-only-secret-key-that-protects-no-real-data",

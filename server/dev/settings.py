@@ -20,5 +20,13 @@ MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
 CORS_ALLOWED_ORIGINS = [PREVIEW_URL, f"http://localhost:{PREVIEW_PORT}"]
 CORS_ALLOW_HEADERS = ["*", "authorization"]
 
+# The development stack serves plain HTTP on loopback.
+SECURE_SSL_REDIRECT = CSRF_COOKIE_SECURE = SESSION_COOKIE_SECURE = False
+
+# Serves the files of Django admin without `collectstatic`.
+WHITENOISE_AUTOREFRESH = WHITENOISE_USE_FINDERS = True
+
+LOGGING["formatters"]["default"] = {"format": "%(levelname)s %(name)s: %(message)s"}
+
 EMAIL_BACKEND = "dev.email.EmailBackend"
 EMAIL_FILE_PATH = STATE_DIRECTORY / "emails"

@@ -7,10 +7,11 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
+from rest_framework_simplejwt.tokens import Token
 
 from apps.accounts.errors import AccountDisabledError, SessionEndedError
 from apps.accounts.models import DeviceSession, User
+from apps.accounts.tokens import AccessToken, RefreshToken
 from apps.common.websocket import send_group_event
 
 SESSION_ID_CLAIM = "session_id"

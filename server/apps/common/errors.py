@@ -1,5 +1,17 @@
+import kombu.exceptions
+import redis
+from django import db
 from rest_framework import status
 from rest_framework.exceptions import APIException
+
+# Raised while PostgreSQL or Redis is unreachable. kombu wraps the Redis errors of queueing a Celery task.
+OUTAGE_ERRORS = (
+    db.InterfaceError,
+    db.OperationalError,
+    kombu.exceptions.OperationalError,
+    redis.ConnectionError,
+    redis.TimeoutError,
+)
 
 
 class ApplicationError(APIException):
@@ -10,3 +22,9 @@ class ApplicationError(APIException):
     """
 
     status_code: int = status.HTTP_409_CONFLICT
+
+
+class ServiceUnavailableError(ApplicationError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "service_unavailable"
+    default_detail = "Niyam is unavailable for a moment. Try again shortly."

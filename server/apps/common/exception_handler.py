@@ -1,3 +1,4 @@
+import logging
 import math
 from collections.abc import Iterator
 from typing import Any
@@ -7,7 +8,9 @@ from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
 
-from apps.common.errors import ApplicationError
+from apps.common.errors import OUTAGE_ERRORS, ApplicationError, ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
 
 BAD_REQUEST = ("bad_request", "Niyam could not read this request.")
 VALIDATION_ERROR_CODE = "validation_error"
@@ -16,12 +19,22 @@ CODE_AND_MESSAGE_BY_STATUS: dict[int, tuple[str, str]] = {
     status.HTTP_401_UNAUTHORIZED: ("not_authenticated", "Sign in to continue."),
     status.HTTP_403_FORBIDDEN: ("permission_denied", "You do not have access to this."),
     status.HTTP_404_NOT_FOUND: ("not_found", "We could not find this. It may have been deleted."),
+    status.HTTP_413_REQUEST_ENTITY_TOO_LARGE: ("request_too_large", "This request is too large."),
     status.HTTP_429_TOO_MANY_REQUESTS: ("throttled", "Too many requests."),
+    status.HTTP_500_INTERNAL_SERVER_ERROR: ("server_error", "Something went wrong on our side. Try again."),
 }
+
+
+def build_status_error(status_code: int) -> dict[str, Any]:
+    code, message = CODE_AND_MESSAGE_BY_STATUS[status_code]
+    return {"code": code, "message": message, "field_errors": {}}
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     """Convert an exception to the API's one error shape: `{code, message, field_errors}`."""
+    if isinstance(exception, OUTAGE_ERRORS):
+        logger.warning("PostgreSQL or Redis is unavailable: %r", exception)
+        exception = ServiceUnavailableError()
     response = exception_handler(exception, context)
     if response is None:
         return None

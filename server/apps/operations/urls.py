@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.operations import views
+
+urlpatterns = [
+    path("health", views.HealthView.as_view()),
+    path("health/live", views.LivenessView.as_view()),
+    path("health/ready", views.ReadinessView.as_view()),
+]

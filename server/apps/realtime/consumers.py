@@ -1,14 +1,19 @@
 import asyncio
-import json
-from contextlib import closing
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
+from io import BytesIO
 from typing import Any
 
+from asgiref.sync import sync_to_async
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
-from rest_framework.exceptions import ValidationError
+from rest_framework.exceptions import ParseError, Throttled, ValidationError
 
 from apps.accounts.errors import SessionEndedError
 from apps.accounts.sessions import authenticate_access_token, get_session_group_name
+from apps.common.errors import OUTAGE_ERRORS
+from apps.common.parsers import JSONParser
+from apps.common.throttling import count_request, get_address_identity
 from apps.common.validation import validate_input
 from apps.common.websocket import get_user_group_name
 from apps.notifications.messages import AcknowledgeNotificationsMessage, NotificationsMessage
@@ -20,12 +25,21 @@ from apps.realtime.quote_subscription import QuoteSubscription
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_BAD_MESSAGE = 4400
 CLOSE_CODE_NOT_AUTHENTICATED = 4401
+CLOSE_CODE_THROTTLED = 4429
+CLOSE_CODE_UNAVAILABLE = 4503
+
+
+@sync_to_async(thread_sensitive=False)
+def enforce_rate(rate_setting_name: str, identity: str) -> None:
+    if count_request(rate_setting_name, identity):
+        raise Throttled
 
 
 class AppConsumer(AsyncWebsocketConsumer):
     """The app's one WebSocket. It sends nothing until the first message has authenticated it."""
 
     is_authenticated = False
+    is_closing = False
 
     async def __call__(self, *args: Any) -> None:
         # Channels does not call `disconnect` when the consumer ends with an error, such as a Redis outage.
@@ -35,14 +49,36 @@ class AppConsumer(AsyncWebsocketConsumer):
     async def connect(self) -> None:
         self.authentication_timer = asyncio.create_task(self.close_after_authentication_timeout())
         await self.accept()
+        async with self.close_on_error():
+            client_address, _port = self.scope.get("client") or ("", 0)
+            await enforce_rate("WEBSOCKET_CONNECTION_RATE", get_address_identity(client_address))
 
     async def disconnect(self, code: int) -> None:
         self.authentication_timer.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if self.is_closing:
+            return
+        async with self.close_on_error():
+            if self.is_authenticated:
+                await enforce_rate("WEBSOCKET_MESSAGE_RATE", str(self.user_id))
+            await self.handle_message(JSONParser().parse(BytesIO((text_data or "").encode())))
+
+    async def close(self, code: int | None = None, reason: str | None = None) -> None:
+        """Close once. Messages that the client has already sent are ignored."""
+        if not self.is_closing:
+            self.is_closing = True
+            await super().close(code, reason)
+
+    @asynccontextmanager
+    async def close_on_error(self) -> AsyncIterator[None]:
         try:
-            await self.handle_message(json.loads(text_data or ""))
-        except (json.JSONDecodeError, ValidationError):
+            yield
+        except OUTAGE_ERRORS:
+            await self.close(CLOSE_CODE_UNAVAILABLE)
+        except Throttled:
+            await self.close(CLOSE_CODE_THROTTLED)
+        except (ParseError, ValidationError):
             await self.close(CLOSE_CODE_BAD_MESSAGE)
         except SessionEndedError:
             await self.close(CLOSE_CODE_NOT_AUTHENTICATED)

@@ -11,6 +11,8 @@ from config.settings.deployments import *
 from config.settings.feed import *
 from config.settings.market import *
 from config.settings.notifications import *
+from config.settings.operations import *
 from config.settings.orders import *
 from config.settings.plans import *
 from config.settings.scanners import *
+from config.settings.security import *

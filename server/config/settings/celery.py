@@ -6,6 +6,7 @@ from config.settings.deployments import DEPLOYMENTS_BEAT_SCHEDULE
 from config.settings.feed import FEED_BEAT_SCHEDULE
 from config.settings.market import MARKET_BEAT_SCHEDULE
 from config.settings.notifications import NOTIFICATIONS_BEAT_SCHEDULE
+from config.settings.operations import OPERATIONS_BEAT_SCHEDULE
 from config.settings.orders import ORDERS_BEAT_SCHEDULE
 from config.settings.scanners import SCANNERS_BEAT_SCHEDULE
 
@@ -18,6 +19,7 @@ CELERY_TASK_DEFAULT_QUEUE = "live"
 CELERY_TASK_ROUTES = {
     "apps.backtests.tasks.process_pending_rows": {"queue": "backtests"},
     "apps.market.sync.tasks.*": {"queue": "backtests"},
+    "apps.operations.tasks.delete_old_data": {"queue": "backtests"},
 }
 CELERY_TASK_IGNORE_RESULT = True
 
@@ -34,6 +36,7 @@ CELERY_BEAT_SCHEDULE = {
     **FEED_BEAT_SCHEDULE,
     **MARKET_BEAT_SCHEDULE,
     **NOTIFICATIONS_BEAT_SCHEDULE,
+    **OPERATIONS_BEAT_SCHEDULE,
     **ORDERS_BEAT_SCHEDULE,
     **SCANNERS_BEAT_SCHEDULE,
 }

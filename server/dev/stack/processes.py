@@ -13,14 +13,7 @@ NPM_RUN = ["npm", "--prefix", str(REPOSITORY_DIRECTORY / "packages" / "app"), "r
 def get_commands() -> dict[str, Command]:
     """Return each process's command by name. They run in the server directory."""
     return {
-        "api": [
-            sys.executable,
-            "-m",
-            "uvicorn",
-            "config.asgi:application",
-            f"--port={API_PORT}",
-            "--log-level=warning",
-        ],
+        "api": [sys.executable, "-m", "config.serve", f"--port={API_PORT}"],
         "live": get_worker_command("live"),
         "backtests": get_worker_command("backtests"),
         "beat": [*CELERY, "beat", f"--schedule={STATE_DIRECTORY / 'beat-schedule'}"],

@@ -89,3 +89,20 @@ def test_cleanup_deletes_only_sessions_that_were_not_refreshed(user, tokens, tim
     delete_expired_credentials()
 
     assert list(DeviceSession.objects.all()) == [refreshed_session]
+
+
+def test_session_moves_to_the_new_key_during_a_rotation(user, settings):
+    old_tokens = create_session(user)
+    settings.SECRET_KEY, settings.SECRET_KEY_FALLBACKS = "new-key-" * 8, [settings.SECRET_KEY]
+    new_tokens = rotate_tokens(old_tokens.refresh_token)
+    settings.SECRET_KEY_FALLBACKS = []
+
+    assert authenticate_access_token(new_tokens.access_token).user == user
+
+
+def test_token_of_a_removed_key_is_refused(user, settings):
+    tokens = create_session(user)
+    settings.SECRET_KEY = "new-key-" * 8
+
+    with pytest.raises(SessionEndedError):
+        authenticate_access_token(tokens.access_token)

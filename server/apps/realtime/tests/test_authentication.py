@@ -6,12 +6,9 @@ from apps.accounts.sessions import revoke_refresh_token
 from apps.common.websocket import send_user_message
 from apps.realtime.consumers import CLOSE_CODE_BAD_MESSAGE, CLOSE_CODE_NOT_AUTHENTICATED
 from apps.realtime.messages import PongMessage
+from apps.realtime.tests.sockets import receive_close_code
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-
-async def receive_close_code(socket):
-    return (await socket.receive_output(timeout=5))["code"]
 
 
 async def test_message_before_authentication_closes_the_connection(anonymous_socket):
