@@ -925,6 +925,73 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      description: 'For monitoring: fails if PostgreSQL or Redis is down, the feed
+        is stale or a queue is delayed.'
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthReport'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /health/live:
+    get:
+      operationId: health_live_retrieve
+      description: 'For a process supervisor: succeeds while this process serves requests.'
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /health/ready:
+    get:
+      operationId: health_ready_retrieve
+      description: 'For a load balancer: fails only without PostgreSQL, because traders
+        can exit positions without the rest.'
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthReport'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthReport'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /indicators:
     get:
       operationId: indicators_retrieve
@@ -1998,6 +2065,9 @@ components:
           - position_closed
           - price_stale
           - quota_exceeded
+          - request_too_large
+          - server_error
+          - service_unavailable
           - signal_already_executed
           - signal_expired
           - stop_loss_not_cancelled
@@ -3563,6 +3633,26 @@ components:
       - exit_reason
       - pnl
       - trade_count
+    FeedHealth:
+      type: object
+      properties:
+        exchange:
+          enum:
+          - NSE
+          - CDS
+          - MCX
+          type: string
+        is_healthy:
+          type: boolean
+        age_seconds:
+          type: number
+          format: double
+          nullable: true
+          description: Null until the feed has received a price.
+      required:
+      - age_seconds
+      - exchange
+      - is_healthy
     Funds:
       type: object
       properties:
@@ -3639,6 +3729,31 @@ components:
       - conditions
       - is_met
       - sentence
+    HealthReport:
+      type: object
+      properties:
+        is_healthy:
+          type: boolean
+        is_database_reachable:
+          type: boolean
+        is_redis_reachable:
+          type: boolean
+        feeds:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedHealth'
+          description: Empty while PostgreSQL or Redis is unreachable.
+        queues:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueueHealth'
+          description: Empty while Redis is unreachable.
+      required:
+      - feeds
+      - is_database_reachable
+      - is_healthy
+      - is_redis_reachable
+      - queues
     HostedPage:
       type: object
       properties:
@@ -4979,6 +5094,22 @@ components:
       - last_price
       - position_value
       - quantity
+    QueueHealth:
+      type: object
+      properties:
+        name:
+          type: string
+        is_healthy:
+          type: boolean
+        delay_seconds:
+          type: number
+          format: double
+          nullable: true
+          description: Null until a worker has run a probe.
+      required:
+      - delay_seconds
+      - is_healthy
+      - name
     Quote:
       type: object
       properties:
