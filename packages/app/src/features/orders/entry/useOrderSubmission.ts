@@ -37,5 +37,5 @@ export function useOrderSubmission(sendOrder: OrderSender) {
 
 /** Returns true if the request failed in a way that leaves open whether the order was placed. */
 export function isOutcomeUnknown(error: unknown): boolean {
-  return hasErrorCode(error, 'timeout', 'unreachable', 'server_error');
+  return hasErrorCode(error, 'timeout', 'unreachable', 'server_error', 'service_unavailable');
 }
