@@ -2,12 +2,15 @@
 
 from collections.abc import Collection
 
+from django.db.models import Max, OuterRef, Subquery
+
 from apps.market.candles.binary_query import execute_binary
 from apps.market.candles.packing import RECORD_TYPE, decode_candles, pack_candles
 from apps.market.candles.series import sort_unique_candles
-from apps.market.models import Instrument
+from apps.market.models import Instrument, RecentCandle
 from engine.arrays import IntArray
 from engine.candles import Candles
+from engine.timeframes import Timeframe
 
 # The records are joined in no particular order, because NumPy sorts them faster than PostgreSQL.
 SELECT_SQL = """
@@ -31,6 +34,14 @@ def read_recent_candles(instruments: Collection[Instrument], end_timestamp: int)
         instrument_id: sort_unique_candles(decode_candles(data, price_scales[instrument_id]))
         for instrument_id, data in rows
     }
+
+
+def get_last_close_timestamp(instruments: Collection[Instrument]) -> int | None:
+    """Return the end of the latest unpacked 1m candle of any of `instruments`, or None if they have none."""
+    rows = RecentCandle.objects.filter(instrument=OuterRef("id")).order_by("-timestamp").values("timestamp")
+    selected_instruments = Instrument.objects.filter(id__in=[instrument.id for instrument in instruments])
+    last_timestamp = selected_instruments.aggregate(timestamp=Max(Subquery(rows[:1])))["timestamp"]
+    return None if last_timestamp is None else last_timestamp + Timeframe.MINUTE_1.seconds
 
 
 def write_recent_candles(instrument_ids: list[int], candles: Candles, price_scale: int | IntArray) -> None:
