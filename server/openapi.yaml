@@ -1606,6 +1606,446 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /saved-lists:
+    post:
+      operationId: saved_lists_create
+      tags:
+      - saved-lists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveListRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /saved-lists/{list_id}:
+    get:
+      operationId: saved_lists_retrieve
+      parameters:
+      - in: path
+        name: list_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-lists
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: saved_lists_update
+      parameters:
+      - in: path
+        name: list_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-lists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveListRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SavedList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: saved_lists_destroy
+      parameters:
+      - in: path
+        name: list_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - saved-lists
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /saved-lists/parse:
+    post:
+      operationId: saved_lists_parse_create
+      description: Find the symbols in pasted text. Nothing is saved.
+      tags:
+      - saved-lists
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PastedTextRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PastedSymbols'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scan-runs/{run_id}:
+    get:
+      operationId: scan_runs_retrieve
+      parameters:
+      - in: path
+        name: run_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scan-runs
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanRun'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scanner-templates:
+    get:
+      operationId: scanner_templates_list
+      tags:
+      - scanner-templates
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ScannerTemplate'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scanners:
+    get:
+      operationId: scanners_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: state
+        schema:
+          enum:
+          - idle
+          - live
+          type: string
+          minLength: 1
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScannerList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: scanners_create
+      tags:
+      - scanners
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveScannerRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scanner'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scanners/{scanner_id}:
+    get:
+      operationId: scanners_retrieve
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scanner'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: scanners_update
+      description: Replace the scanner's definition. Its earlier runs keep their own
+        copies.
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveScannerRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scanner'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: scanners_destroy
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scanners/{scanner_id}/live:
+    put:
+      operationId: scanners_live_update
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GoLiveRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scanner'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: scanners_live_destroy
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scanner'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scanners/{scanner_id}/live-forecast:
+    get:
+      operationId: scanners_live_forecast_retrieve
+      description: Predict, for each interval, when the daily quota would run out
+        if the scanner went live now.
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveForecast'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /scanners/{scanner_id}/runs:
+    get:
+      operationId: scanners_runs_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScanRunSummaryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: scanners_runs_create
+      description: Scan now. Only a successful scan counts toward the daily quota.
+      parameters:
+      - in: path
+        name: scanner_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scanners
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanRun'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /signals/{signal_id}:
     get:
       operationId: signals_retrieve
@@ -1969,6 +2409,26 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /universes:
+    get:
+      operationId: universes_list
+      tags:
+      - universes
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/UniverseOption'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
     AcknowledgeNotificationsMessage:
@@ -2066,6 +2526,9 @@ components:
           - price_stale
           - quota_exceeded
           - request_too_large
+          - saved_list_in_use
+          - scan_failed
+          - scanner_limit_reached
           - server_error
           - service_unavailable
           - signal_already_executed
@@ -3665,6 +4128,21 @@ components:
       required:
       - available
       - used
+    GoLiveRequest:
+      type: object
+      properties:
+        live_interval_min:
+          enum:
+          - 5
+          - 15
+          - 30
+          - 60
+          type: integer
+        notifies_only_new:
+          type: boolean
+          default: false
+      required:
+      - live_interval_min
     GroupDescription:
       type: object
       description: 'A group in a trader''s words: as one sentence, and as one line
@@ -4080,6 +4558,69 @@ components:
       - segment
       - summary
       - symbol
+    IntervalForecast:
+      type: object
+      properties:
+        live_interval_min:
+          enum:
+          - 5
+          - 15
+          - 30
+          - 60
+          type: integer
+        first_run_at:
+          type: string
+          format: date-time
+        session_run_count:
+          type: integer
+        quota_ends_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: The first live run that the quota would refuse within two sessions.
+      required:
+      - first_run_at
+      - live_interval_min
+      - quota_ends_at
+      - session_run_count
+    LastScanRun:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ran_at:
+          type: string
+          format: date-time
+        match_count:
+          type: integer
+        new_match_count:
+          type: integer
+      required:
+      - id
+      - match_count
+      - new_match_count
+      - ran_at
+    LiveForecast:
+      type: object
+      properties:
+        daily_limit:
+          type: integer
+          nullable: true
+        used_count:
+          type: integer
+        other_live_count:
+          type: integer
+          description: The user's other live scanners, which share the quota.
+        intervals:
+          type: array
+          items:
+            $ref: '#/components/schemas/IntervalForecast'
+      required:
+      - daily_limit
+      - intervals
+      - other_live_count
+      - used_count
     LoginGrantRequest:
       type: object
       properties:
@@ -4774,6 +5315,32 @@ components:
         next_cursor:
           type: string
           nullable: true
+    PaginatedScanRunSummaryList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanRunSummary'
+        next_cursor:
+          type: string
+          nullable: true
+    PaginatedScannerList:
+      type: object
+      required:
+      - results
+      - next_cursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Scanner'
+        next_cursor:
+          type: string
+          nullable: true
     PaginatedSignalList:
       type: object
       required:
@@ -4909,6 +5476,29 @@ components:
       - broker
       - link
       - segments
+    PastedSymbols:
+      type: object
+      properties:
+        symbols:
+          type: array
+          items:
+            type: string
+        unknown_entries:
+          type: array
+          items:
+            type: string
+      required:
+      - symbols
+      - unknown_entries
+    PastedTextRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 100000
+      required:
+      - text
     PingMessage:
       type: object
       description: Lets the app detect a connection that a mobile network dropped
@@ -5265,6 +5855,50 @@ components:
       - daily_pnl
       - limits
       - open_position_count
+    SaveListRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        symbols:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 40
+          maxItems: 500
+      required:
+      - name
+      - symbols
+    SaveScannerRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        universe:
+          $ref: '#/components/schemas/UniverseRequest'
+        conditions:
+          $ref: '#/components/schemas/ConditionGroupRequest'
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+      required:
+      - conditions
+      - name
+      - timeframe
+      - universe
     SaveStrategyRequest:
       type: object
       description: The rules that decide a position's quantity and square-off time.
@@ -5381,6 +6015,371 @@ components:
       - stop_loss_pct
       - target_pct
       - timeframe
+    SavedList:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        symbols:
+          type: array
+          items:
+            type: string
+            maxLength: 40
+          readOnly: true
+      required:
+      - id
+      - name
+      - symbols
+    ScanMatch:
+      type: object
+      description: An instrument that met the conditions, with its prices at the time
+        of the run.
+      properties:
+        symbol:
+          type: string
+        name:
+          type: string
+          description: For a dynamic contract, the name of the contract that it resolved
+            to.
+        price_decimals:
+          type: integer
+        last_price:
+          type: number
+          format: double
+        day_change_pct:
+          type: number
+          format: double
+          nullable: true
+        candle_timestamp:
+          type: integer
+        closes:
+          type: array
+          items:
+            type: number
+            format: double
+        values:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+          description: One for each of the run's `operands`.
+        is_new:
+          type: boolean
+      required:
+      - candle_timestamp
+      - closes
+      - day_change_pct
+      - is_new
+      - last_price
+      - name
+      - price_decimals
+      - symbol
+      - values
+    ScanOperand:
+      type: object
+      properties:
+        name:
+          type: string
+        is_pattern:
+          type: boolean
+          description: A pattern's value is above 0 where it is formed.
+      required:
+      - is_pattern
+      - name
+    ScanRun:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ran_at:
+          type: string
+          format: date-time
+          readOnly: true
+        scheduled_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null for a manual run.
+        universe_name:
+          type: string
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        candle_timestamp:
+          type: integer
+          readOnly: true
+          description: The start of the latest evaluated candle, in Unix seconds.
+        is_delayed:
+          type: boolean
+          readOnly: true
+          description: The feed was stale, or a later candle should have existed.
+        scanned_count:
+          type: integer
+          readOnly: true
+        skipped_count:
+          type: integer
+          readOnly: true
+        match_count:
+          type: integer
+          readOnly: true
+        new_match_count:
+          type: integer
+          readOnly: true
+        scanner_id:
+          type: string
+          format: uuid
+          readOnly: true
+        conditions:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        operands:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanOperand'
+          readOnly: true
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanMatch'
+          readOnly: true
+        skipped:
+          type: array
+          items:
+            $ref: '#/components/schemas/SkippedGroup'
+          readOnly: true
+      required:
+      - candle_timestamp
+      - conditions
+      - description
+      - id
+      - is_delayed
+      - match_count
+      - matches
+      - new_match_count
+      - operands
+      - ran_at
+      - scanned_count
+      - scanner_id
+      - scheduled_at
+      - skipped
+      - skipped_count
+      - timeframe
+      - universe_name
+    ScanRunSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ran_at:
+          type: string
+          format: date-time
+          readOnly: true
+        scheduled_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Null for a manual run.
+        universe_name:
+          type: string
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        candle_timestamp:
+          type: integer
+          readOnly: true
+          description: The start of the latest evaluated candle, in Unix seconds.
+        is_delayed:
+          type: boolean
+          readOnly: true
+          description: The feed was stale, or a later candle should have existed.
+        scanned_count:
+          type: integer
+          readOnly: true
+        skipped_count:
+          type: integer
+          readOnly: true
+        match_count:
+          type: integer
+          readOnly: true
+        new_match_count:
+          type: integer
+          readOnly: true
+      required:
+      - candle_timestamp
+      - id
+      - is_delayed
+      - match_count
+      - new_match_count
+      - ran_at
+      - scanned_count
+      - scheduled_at
+      - skipped_count
+      - timeframe
+      - universe_name
+    Scanner:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        universe:
+          allOf:
+          - $ref: '#/components/schemas/Universe'
+          readOnly: true
+        universe_name:
+          type: string
+          readOnly: true
+        conditions:
+          allOf:
+          - $ref: '#/components/schemas/ConditionGroup'
+          readOnly: true
+        description:
+          allOf:
+          - $ref: '#/components/schemas/GroupDescription'
+          readOnly: true
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+          readOnly: true
+        state:
+          enum:
+          - idle
+          - live
+          type: string
+          readOnly: true
+        live_interval_min:
+          enum:
+          - 5
+          - 15
+          - 30
+          - 60
+          - null
+          type: integer
+          readOnly: true
+          nullable: true
+        notifies_only_new:
+          type: boolean
+          readOnly: true
+          description: A live run without a new match sends nothing.
+        next_run_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        last_run:
+          allOf:
+          - $ref: '#/components/schemas/LastScanRun'
+          readOnly: true
+          nullable: true
+      required:
+      - conditions
+      - description
+      - id
+      - last_run
+      - live_interval_min
+      - name
+      - next_run_at
+      - notifies_only_new
+      - state
+      - timeframe
+      - universe
+      - universe_name
+    ScannerTemplate:
+      type: object
+      description: A ready-made scan.
+      properties:
+        id:
+          type: string
+          pattern: ^[-a-zA-Z0-9_]+$
+        category:
+          type: string
+        name:
+          type: string
+        summary:
+          type: string
+        conditions:
+          $ref: '#/components/schemas/ConditionGroup'
+        timeframe:
+          enum:
+          - 1m
+          - 3m
+          - 5m
+          - 10m
+          - 15m
+          - 30m
+          - 1h
+          - 1D
+          type: string
+      required:
+      - category
+      - conditions
+      - id
+      - name
+      - summary
+      - timeframe
+    ScannerUpdatedMessage:
+      type: object
+      description: A scanner was created, changed, run or deleted.
+      properties:
+        type:
+          enum:
+          - scanner_updated
+          type: string
+        scanner_id:
+          type: string
+          format: uuid
+      required:
+      - scanner_id
+      - type
     ServerMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthenticatedMessage'
@@ -5390,6 +6389,7 @@ components:
       - $ref: '#/components/schemas/OrderUpdatedMessage'
       - $ref: '#/components/schemas/PongMessage'
       - $ref: '#/components/schemas/QuotesMessage'
+      - $ref: '#/components/schemas/ScannerUpdatedMessage'
     Session:
       type: object
       properties:
@@ -5566,6 +6566,27 @@ components:
       - signal
       - stop_price
       - target_price
+    SkippedGroup:
+      type: object
+      properties:
+        reason:
+          enum:
+          - not_listed
+          - no_contract
+          - no_candles
+          - no_latest_candle
+          - insufficient_history
+          type: string
+        message:
+          type: string
+        symbols:
+          type: array
+          items:
+            type: string
+      required:
+      - message
+      - reason
+      - symbols
     SourceOperand:
       type: object
       description: An operand that is the input series of another.
@@ -6319,6 +7340,66 @@ components:
       - symbol
       - trade
       - trade_count
+    Universe:
+      type: object
+      description: One of the options of `GET /universes`.
+      properties:
+        kind:
+          enum:
+          - sector
+          - basket
+          type: string
+        value:
+          type: string
+          maxLength: 100
+      required:
+      - kind
+      - value
+    UniverseOption:
+      type: object
+      description: A sector or a basket that the user can scan.
+      properties:
+        kind:
+          enum:
+          - sector
+          - basket
+          type: string
+        value:
+          type: string
+          maxLength: 100
+        category:
+          enum:
+          - saved_list
+          - index
+          - futures
+          - sector
+          type: string
+        name:
+          type: string
+        member_count:
+          type: integer
+      required:
+      - category
+      - kind
+      - member_count
+      - name
+      - value
+    UniverseRequest:
+      type: object
+      description: One of the options of `GET /universes`.
+      properties:
+        kind:
+          enum:
+          - sector
+          - basket
+          type: string
+        value:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - kind
+      - value
     User:
       type: object
       properties:
