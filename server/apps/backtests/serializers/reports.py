@@ -13,7 +13,7 @@ MAX_DECIMALS = 8
 
 
 class RoundedFloatField(serializers.FloatField):
-    def to_representation(self, value: float) -> float:
+    def to_representation(self, value: float) -> Any:
         return round(float(value), MAX_DECIMALS)
 
 
@@ -28,7 +28,7 @@ class ExitReasonField(serializers.ChoiceField):
     def __init__(self) -> None:
         super().__init__(choices=[reason.key for reason in ExitReason])
 
-    def to_representation(self, value: int) -> str:
+    def to_representation(self, value: Any) -> str:
         return ExitReason(value).key
 
 
