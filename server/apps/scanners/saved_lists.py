@@ -4,7 +4,7 @@ from django.db import transaction
 
 from apps.accounts.models import User
 from apps.scanners.errors import SavedListInUseError, ScannerLimitError
-from apps.scanners.models import SavedList, ScannerState
+from apps.scanners.models import SavedList
 from apps.scanners.selectors import get_saved_list
 from apps.scanners.services import lock_user, save_scanner
 
@@ -24,8 +24,8 @@ def update_saved_list(user: User, list_id: UUID, *, name: str, symbols: list[str
     saved_list = get_saved_list(user, list_id, lock=True)
     saved_list.name, saved_list.symbols = name, symbols
     saved_list.save()
-    # The new symbols may trade at other hours.
-    for scanner in saved_list.scanners.filter(state=ScannerState.LIVE).select_for_update():
+    # The scanners show the list's name, and its new symbols may trade at other hours.
+    for scanner in saved_list.scanners.select_for_update():
         save_scanner(scanner)
     return saved_list
 

@@ -6,6 +6,7 @@ import { backtestRoutes } from '../features/backtests/routes';
 import { brokerRoutes } from '../features/brokers/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { portfolioRoutes } from '../features/portfolio/routes';
+import { scannerRoutes } from '../features/scanners/routes';
 import { strategyRoutes } from '../features/strategies/routes';
 import { technicalsRoutes } from '../features/technicals/routes';
 
@@ -17,6 +18,7 @@ export const FEATURES: FeatureRoutes[] = [
   brokerRoutes,
   orderRoutes,
   portfolioRoutes,
+  scannerRoutes,
   technicalsRoutes,
   strategyRoutes,
 ];
