@@ -48,13 +48,20 @@ def sync_kite_mappings() -> None:
 
 @transaction.atomic
 def _replace_kite_mappings(segment: Segment, rows: list[KiteInstrument]) -> None:
-    references = {(row.name, row.expiry): row.reference for row in rows}
+    reference_by_name = {(row.name, row.expiry): row.reference for row in rows}
+    reference_by_exchange_token = {row.exchange_token: row.reference for row in rows if row.expiry is None}
+
+    def find_reference(instrument: Instrument) -> InstrumentReference | None:
+        """An equity keeps its exchange token when it is renamed, and its name when it changes series."""
+        name = (instrument.root or instrument.symbol, instrument.expiry)
+        return reference_by_exchange_token.get(instrument.exchange_token) or reference_by_name.get(name)
+
     mappings = [
         BrokerInstrument(
             instrument=instrument, broker=Broker.ZERODHA, token=reference.token, trading_symbol=reference.trading_symbol
         )
         for instrument in Instrument.objects.filter(segment=segment, is_dynamic=False)
-        if (reference := references.get((instrument.root or instrument.symbol, instrument.expiry)))
+        if (reference := find_reference(instrument))
     ]
     BrokerInstrument.objects.bulk_create(
         mappings,

@@ -21,6 +21,7 @@ class KiteInstrument:
     # An equity's NSE symbol, or a future's root.
     name: str
     expiry: date | None
+    exchange_token: str
     reference: InstrumentReference
 
 
@@ -38,6 +39,7 @@ def _parse_row(row: dict[str, str], segment: Segment) -> KiteInstrument:
     reference = parse_reference(row)
     if segment is Segment.EQUITY:
         # Kite appends the series when NSE moves a share to trade-for-trade settlement.
-        symbol = reference.trading_symbol.removesuffix("-BE").removesuffix("-BZ")
-        return KiteInstrument(name=symbol, expiry=None, reference=reference)
-    return KiteInstrument(name=row["name"], expiry=date.fromisoformat(row["expiry"]), reference=reference)
+        name, expiry = reference.trading_symbol.removesuffix("-BE").removesuffix("-BZ"), None
+    else:
+        name, expiry = row["name"], date.fromisoformat(row["expiry"])
+    return KiteInstrument(name=name, expiry=expiry, exchange_token=row["exchange_token"], reference=reference)

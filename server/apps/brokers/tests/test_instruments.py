@@ -14,7 +14,7 @@ from integrations.broker_types import InstrumentReference
 from integrations.errors import TemporaryError
 from integrations.http import create_http_client
 
-MASTER_HEADER = "instrument_token,tradingsymbol,name,expiry,segment,exchange"
+MASTER_HEADER = "instrument_token,exchange_token,tradingsymbol,name,expiry,segment,exchange"
 
 
 @pytest.fixture
@@ -45,10 +45,10 @@ def test_future_matches_on_its_exact_root_and_expiry(sync_master):
 
     tokens = sync_master(
         MASTER_HEADER,
-        "1,GOLD99FEBFUT,GOLD,2099-02-05,MCX-FUT,MCX",
-        "2,GOLDM99FEBFUT,GOLDM,2099-02-05,MCX-FUT,MCX",
-        "3,GOLD99APRFUT,GOLD,2099-04-05,MCX-FUT,MCX",
-        "4,GOLD99FEB90000CE,GOLD,2099-02-05,MCX-OPT,MCX",
+        "1,101,GOLD99FEBFUT,GOLD,2099-02-05,MCX-FUT,MCX",
+        "2,102,GOLDM99FEBFUT,GOLDM,2099-02-05,MCX-FUT,MCX",
+        "3,103,GOLD99APRFUT,GOLD,2099-04-05,MCX-FUT,MCX",
+        "4,104,GOLD99FEB90000CE,GOLD,2099-02-05,MCX-OPT,MCX",
     )
 
     assert tokens == {"GOLD99FEBFUT": "1"}
@@ -57,13 +57,21 @@ def test_future_matches_on_its_exact_root_and_expiry(sync_master):
 def test_equity_follows_a_change_of_series(sync_master):
     create_broker_instrument(create_instrument("ACME"))
 
-    assert sync_master(MASTER_HEADER, "7,ACME-BE,ACME,,NSE,NSE", "8,ACME-N1,ACME BOND,,NSE,NSE") == {"ACME": "7"}
+    assert sync_master(MASTER_HEADER, "7,107,ACME-BE,ACME,,NSE,NSE", "8,108,ACME-N1,ACME BOND,,NSE,NSE") == {
+        "ACME": "7"
+    }
+
+
+def test_renamed_equity_is_not_mapped_to_the_new_owner_of_its_symbol(sync_master):
+    create_instrument("ACME", exchange_token="107")
+
+    assert sync_master(MASTER_HEADER, "7,107,ACMENEW,ACME,,NSE,NSE", "8,108,ACME,OTHER,,NSE,NSE") == {"ACME": "7"}
 
 
 def test_sync_removes_an_instrument_that_kite_no_longer_lists(sync_master):
     create_broker_instrument(create_instrument("ACME"))
 
-    assert sync_master(MASTER_HEADER, "9,OTHER,OTHER,,NSE,NSE") == {}
+    assert sync_master(MASTER_HEADER, "9,109,OTHER,OTHER,,NSE,NSE") == {}
 
 
 def test_empty_master_keeps_the_mappings(sync_master):
