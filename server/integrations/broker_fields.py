@@ -22,8 +22,6 @@ AUTOMATIC_MARKET_PROTECTION = -1
 DECIMAL_PLACE_COUNT = 6
 
 CODE_BY_ORDER_TYPE = {OrderType.MARKET: "MARKET", OrderType.LIMIT: "LIMIT", OrderType.STOP_LOSS: "SL"}
-ORDER_TYPE_BY_CODE = {code: order_type for order_type, code in CODE_BY_ORDER_TYPE.items()}
-ORDER_TYPE_BY_CODE["SL-M"] = OrderType.STOP_LOSS
 
 # Every other value, including an undocumented one, is a state of an open order.
 STATUS_BY_TEXT = {
@@ -88,7 +86,6 @@ def parse_order(row: JsonObject, instrument: InstrumentReference, product: Holdi
         tag=row.get("tag") or None,
         instrument=instrument,
         side=Side(row["transaction_type"].lower()),
-        order_type=ORDER_TYPE_BY_CODE[row["order_type"]],
         product=product,
         quantity=int(row["quantity"]),
         filled_quantity=int(row["filled_quantity"]),
@@ -97,7 +94,6 @@ def parse_order(row: JsonObject, instrument: InstrumentReference, product: Holdi
         average_price=parse_decimal(row.get("average_price")) or None,
         status=STATUS_BY_TEXT.get(row["status"].lower(), OrderStatus.OPEN),
         status_message=row.get("status_message") or "",
-        placed_at=_parse_timestamp(row.get("order_timestamp")),
     )
 
 
@@ -114,7 +110,3 @@ def parse_position(row: JsonObject, instrument: InstrumentReference, product: Ho
         last_price=parse_decimal(row["last_price"]),
         pnl=parse_decimal(row["pnl"]),
     )
-
-
-def _parse_timestamp(text: str | None) -> datetime | None:
-    return datetime.fromisoformat(text).replace(tzinfo=IST) if text else None

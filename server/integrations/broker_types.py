@@ -89,7 +89,6 @@ class BrokerOrder:
     tag: str | None
     instrument: InstrumentReference
     side: Side
-    order_type: OrderType
     # None for a product that Niyam does not trade, such as a cover order or margin funding.
     product: HoldingMode | None
     quantity: int
@@ -100,7 +99,6 @@ class BrokerOrder:
     average_price: Decimal | None
     status: OrderStatus
     status_message: str
-    placed_at: datetime | None
 
 
 @dataclass(frozen=True, kw_only=True)
