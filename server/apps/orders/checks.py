@@ -12,8 +12,9 @@ from apps.orders.errors import (
     StalePriceError,
     StopLossOpenError,
     StopPriceCrossedError,
+    UnconfirmedOrderError,
 )
-from apps.orders.models import Order
+from apps.orders.models import Order, OrderSource
 from apps.orders.selectors import select_competing_orders
 from engine.markets import Segment, Side
 from integrations.broker_types import OrderType
@@ -66,3 +67,14 @@ def check_working_exits(order: Order) -> None:
         is_second_stop = order.order_type == OrderType.STOP_LOSS and order.entry_order_id == working_exit.entry_order_id
         if is_second_stop or not order.is_exit:
             raise StopLossOpenError
+
+
+def check_unconfirmed_orders(order: Order) -> None:
+    """Refuse a new draft that could repeat an order whose outcome is unknown.
+
+    A signal is executed at most once, and an exit is limited to the position, so neither can be a repeat.
+    """
+    if order.is_exit or order.source == OrderSource.SIGNAL:
+        return
+    if any(other_order.is_outcome_unknown for other_order in select_competing_orders(order)):
+        raise UnconfirmedOrderError

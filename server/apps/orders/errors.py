@@ -26,6 +26,11 @@ class IdempotencyKeyReusedError(ApplicationError):
     default_detail = "This order was already submitted with different details. Check your order book."
 
 
+class UnconfirmedOrderError(ApplicationError):
+    default_code = "order_unconfirmed"
+    default_detail = "Your broker has not confirmed an earlier order like this one. Wait for it, or both could fill."
+
+
 class ExitInProgressError(ApplicationError):
     default_code = "exit_in_progress"
     default_detail = "An order that closes this position is already open. Wait for it, or cancel it first."

@@ -18,6 +18,7 @@ from apps.market.futures import resolve_contract
 from apps.orders.cancellation import refresh_orders
 from apps.orders.checks import (
     check_exchange_rules,
+    check_unconfirmed_orders,
     check_working_exits,
     get_tradable_price,
     needs_currency_declaration,
@@ -68,6 +69,7 @@ def store_order(*, user: User, draft: OrderDraft) -> Order:
     if needs_currency_declaration(order.instrument, is_exit=order.is_exit) and not draft.has_currency_exposure:
         raise CurrencyDeclarationRequiredError
     check_working_exits(order)
+    check_unconfirmed_orders(order)
     order.save(force_insert=True)
     send_user_message(user.id, OrderUpdatedMessage(order))
     return order

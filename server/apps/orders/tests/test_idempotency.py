@@ -47,6 +47,18 @@ def test_unknown_outcome_is_reconciled_by_tag_and_never_resent(trader, outcome):
     assert [broker_order.order_id for broker_order in trader.broker_orders] == [order.broker_order_id]
 
 
+def test_new_draft_is_refused_until_an_unknown_outcome_is_resolved(trader):
+    trader.linked.script(outcomes=["gateway_timeout"])
+    order = trader.place_order()
+
+    assert trader.post_order(idempotency_key=KEY).data["code"] == "order_unconfirmed"
+    assert len(trader.broker_orders) == 1
+
+    trader.linked.script(release_orders=True)
+    reconcile_order(order)
+    assert trader.place_order(idempotency_key=KEY).status == "complete"
+
+
 def test_crash_before_the_response_is_recorded_leaves_one_broker_order(trader):
     order = crash_during_placement(trader, "record_receipt")
 

@@ -11,7 +11,11 @@ export type OrderGroup = NonNullable<NonNullable<operations['orders_list']['para
 
 export const ORDERS_KEY = ['orders'];
 // WebSocket messages deliver changes at once. Polling covers a lost message.
-const POLL_INTERVAL_MS = 10_000;
+export const POLL_INTERVAL_MS = 10_000;
+
+export function isWorking(order: Order | undefined): boolean {
+  return order?.status === 'pending' || order?.status === 'open';
+}
 
 export function getOrderKey(orderId: string) {
   return [...ORDERS_KEY, 'detail', orderId];
@@ -27,7 +31,7 @@ export function useOrder(orderId: string) {
   return useQuery({
     queryKey: getOrderKey(orderId),
     queryFn: ({ signal }) => api.get('/orders/{order_id}', { params: { path: { order_id: orderId } }, signal }),
-    refetchInterval: ({ state }) => ['pending', 'open'].includes(state.data?.status ?? '') && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => isWorking(state.data) && POLL_INTERVAL_MS,
   });
 }
 

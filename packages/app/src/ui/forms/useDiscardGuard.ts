@@ -15,13 +15,16 @@ export const DISCARD_CONFIRMATION = {
  * Asks before the screen closes with unsaved edits, whether by the header, a swipe or Android's back button.
  * Returns a function that runs a navigation without asking, for use after a save.
  */
-export function useDiscardGuard(hasUnsavedEdits: boolean): (navigate: () => void) => void {
+export function useDiscardGuard(
+  hasUnsavedEdits: boolean,
+  confirmation = DISCARD_CONFIRMATION,
+): (navigate: () => void) => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    if (isSavedRef.current || (await confirm(DISCARD_CONFIRMATION))) navigation.dispatch(data.action);
+    if (isSavedRef.current || (await confirm(confirmation))) navigation.dispatch(data.action);
   });
 
   return useCallback((navigate) => {

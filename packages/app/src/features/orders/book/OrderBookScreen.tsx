@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { flattenPages } from '../../../api';
 import { Divider, EmptyState, formatCompactMoney, formatCount, QueryList, Screen, StatGrid, Tabs } from '../../../ui';
 import { useOrderBookSummary, useOrders } from '../queries';
+import { ExpiredLinkBanners } from './ExpiredLinkBanners';
 import { OrderRow } from './OrderRow';
 
 const EMPTY_STATE_BY_GROUP: Record<OrderGroup, { title: string; message: string }> = {
@@ -31,6 +32,7 @@ export function OrderBookScreen() {
   return (
     <Screen title="Orders" layout="fixed">
       <Tabs label="Order filter" options={groupOptions} value={group} onChange={setGroup} />
+      <ExpiredLinkBanners orders={flattenPages(orders.data)} />
       <QueryList
         query={orders}
         items={flattenPages(orders.data)}

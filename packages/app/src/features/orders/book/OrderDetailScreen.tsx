@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../../ui';
 import { useOrder } from '../queries';
+import { ExpiredLinkBanners } from './ExpiredLinkBanners';
 import {
   getOrderNotes,
   getStatusAppearance,
@@ -44,6 +45,7 @@ export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetai
       <QueryView query={query}>
         {(order) => (
           <>
+            <ExpiredLinkBanners orders={[order]} />
             <OrderOutcome order={order} />
             <Divider />
             <OrderTerms order={order} />

@@ -69,6 +69,17 @@ test('reuses the idempotency key after a request without a definite response', a
   expect(getDrafts()[1]).toEqual(getDrafts()[0]);
 });
 
+test('warns before the user leaves an order that may have been placed', async () => {
+  const { transport, navigation } = await openOrderEntry();
+  transport.respond('POST /orders', new Response(null, { status: 500 }));
+  await pressButton('Buy 1 share');
+  await screen.findByText(/may have been placed/);
+
+  await act(() => navigation.goBack());
+
+  expect(await screen.findByText(/Leaving does not cancel it/)).toBeOnTheScreen();
+});
+
 test('shows a rejection and uses a new idempotency key afterwards', async () => {
   const { transport, getDrafts } = await openOrderEntry();
   transport.respond('POST /orders', buildOrder({ status: 'rejected', status_message: 'Insufficient funds.' }));

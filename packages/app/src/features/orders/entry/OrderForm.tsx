@@ -18,6 +18,14 @@ import { useOrderForm } from './useOrderForm';
 import { isOutcomeUnknown, useOrderSubmission } from './useOrderSubmission';
 import { toSizingRequest, useSizingPreference } from './useSizingPreference';
 
+const UNRESOLVED_ORDER_CONFIRMATION = {
+  title: 'This order may have been placed',
+  message: 'Leaving does not cancel it. Check Orders before you place it again.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+  isDestructive: false,
+};
+
 interface OrderFormProps {
   params: OrderEntryParams;
   linkedBrokers: Schemas['PartnerBroker'][];
@@ -37,7 +45,11 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
   const submission = useOrderSubmission(sendOrder);
   const isRetry = isOutcomeUnknown(submission.error);
   const { dirtyFields } = form.formState;
-  const leave = useDiscardGuard(Boolean(dirtyFields.quantity || dirtyFields.limit_price) && !isRetry);
+  const isUnresolved = submission.isPending || isRetry;
+  const leave = useDiscardGuard(
+    isUnresolved || Boolean(dirtyFields.quantity || dirtyFields.limit_price),
+    isUnresolved ? UNRESOLVED_ORDER_CONFIRMATION : undefined,
+  );
 
   const instrument = preview.data?.instrument;
   const symbol = instrument?.symbol ?? params.symbol;
