@@ -22,6 +22,7 @@ export function ChartContainer({ colors, minHeight, emptyMessage, children }: Ch
       // A screen that is hidden behind another reports a width of zero.
       onLayout={({ nativeEvent }) => setWidth((previousWidth) => nativeEvent.layout.width || previousWidth)}
       style={[styles.container, { minHeight }]}
+      testID="chart-container"
     >
       {emptyMessage ? (
         <Text style={[styles.message, { color: colors.textMuted }]}>{emptyMessage}</Text>
