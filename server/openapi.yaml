@@ -2518,6 +2518,7 @@ components:
           - not_found
           - order_already_submitted
           - order_not_cancellable
+          - order_unconfirmed
           - orders_still_open
           - paper_only
           - permission_denied
