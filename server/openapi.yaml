@@ -3988,17 +3988,17 @@ components:
           nullable: true
         entry_start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         entry_end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         square_off_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         entry_description:
@@ -5619,7 +5619,7 @@ components:
           default: intraday
         square_off_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         stop_loss_pct:
           type: number
@@ -5923,7 +5923,7 @@ components:
           default: intraday
         square_off_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         stop_loss_pct:
           type: number
@@ -5982,11 +5982,11 @@ components:
           nullable: true
         entry_start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         entry_end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           nullable: true
         name:
           type: string
@@ -6673,7 +6673,7 @@ components:
           type: string
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
       required:
       - exchange
       - time
@@ -6800,17 +6800,17 @@ components:
           nullable: true
         entry_start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         entry_end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         square_off_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         entry_description:
@@ -6971,17 +6971,17 @@ components:
           nullable: true
         entry_start_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         entry_end_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         square_off_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           readOnly: true
           nullable: true
         entry_description:

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from django.conf import settings
 from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from apps.accounts.models import User
@@ -63,7 +64,8 @@ def acknowledge_notifications(*, user_id: UUID, notification_ids: list[UUID], de
 
 
 def mark_notification_read(*, user: User, notification_id: UUID) -> None:
-    mark_read(user.notifications.filter(id=notification_id))
+    notification = get_object_or_404(user.notifications, id=notification_id)
+    mark_read(Notification.objects.filter(id=notification.id))
 
 
 def mark_inbox_read(*, user: User, until: datetime) -> None:

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.market.serializers import SymbolListField
@@ -30,13 +31,20 @@ class CountField(serializers.IntegerField):
         super().__init__(min_value=1, max_value=max_value, error_messages=messages, **kwargs)
 
 
-class OptionalTimeField(serializers.TimeField):
-    """An IST time of day as "HH:MM", or null."""
+# OpenAPI's `time` format requires seconds and an offset.
+@extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"})
+class TimeOfDayField(serializers.TimeField):
+    """An IST time of day as "HH:MM"."""
 
     default_error_messages = {"invalid": "Enter a time such as 09:30."}
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(format=TIME_FORMAT, input_formats=[TIME_FORMAT], allow_null=True, **kwargs)
+        super().__init__(format=TIME_FORMAT, input_formats=[TIME_FORMAT], **kwargs)
+
+
+class OptionalTimeField(TimeOfDayField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(allow_null=True, **kwargs)
 
 
 class StrategyInstrumentsField(SymbolListField):

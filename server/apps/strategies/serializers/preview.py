@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from apps.common.choices import get_enum_choices
 from apps.market.serializers import InstrumentSerializer
-from apps.strategies.serializers.fields import TIME_FORMAT, StrategyInstrumentsField
+from apps.strategies.serializers.fields import StrategyInstrumentsField, TimeOfDayField
 from apps.strategies.serializers.rules import PositionRulesSerializer
 from engine.markets import Exchange
 
@@ -22,7 +22,7 @@ class QuantityPreviewSerializer(serializers.Serializer):
 
 class SquareOffPreviewSerializer(serializers.Serializer):
     exchange = serializers.ChoiceField(get_enum_choices(Exchange))
-    time = serializers.TimeField(format=TIME_FORMAT)
+    time = TimeOfDayField()
 
 
 class StrategyPreviewSerializer(serializers.Serializer):
