@@ -36,7 +36,7 @@ class Charges(NamedTuple, Generic[Amount]):
 
 @dataclass(frozen=True, slots=True, kw_only=True)
 class ChargeRates:
-    """Percentages of turnover. Brokerage per order is capped at `max_brokerage`, and flat if `brokerage_pct` is None."""
+    """Percentages of turnover. Brokerage per order is at most `max_brokerage`, and flat if `brokerage_pct` is None."""
 
     exchange_pct: float
     stamp_duty_pct: float

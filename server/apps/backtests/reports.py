@@ -15,6 +15,7 @@ from engine.backtest.instrument import InstrumentResult
 from engine.backtest.metrics import METRIC_FIELD_NAMES, compute_metrics, compute_period_metrics, sum_by_exit_reason
 from engine.backtest.trades import Trades, sum_trade_charges
 from engine.charges import Charges
+from engine.ist import to_date
 
 JsonObject = dict[str, Any]
 
@@ -24,20 +25,25 @@ SUMMARY_AGGREGATES: dict[str, Callable[[Iterable[float]], float]] = {
     "max_drawdown_pct": max,
     "buy_and_hold_pnl": sum,
     "skipped_entry_count": sum,
+    "max_leverage": max,
+    "warm_up_day_count": max,
     "start_timestamp": min,
     "end_timestamp": max,
 }
 
 
 def build_instrument_report(result: InstrumentResult, capital: float) -> tuple[JsonObject, JsonObject]:
+    start_timestamp, end_timestamp = result.equity.timestamps[[0, -1]].tolist()
     summary = {
         **asdict(result.metrics),
         "capital": capital,
         "max_drawdown_pct": result.equity.max_drawdown_pct,
         "buy_and_hold_pnl": result.buy_and_hold_pnl,
         "skipped_entry_count": result.skipped_entry_count,
-        "start_timestamp": int(result.equity.timestamps[0]),
-        "end_timestamp": int(result.equity.timestamps[-1]),
+        "max_leverage": result.max_leverage,
+        "warm_up_day_count": (to_date(result.ready_timestamp or end_timestamp) - to_date(start_timestamp)).days,
+        "start_timestamp": start_timestamp,
+        "end_timestamp": end_timestamp,
     }
     return summary, build_breakdown(result.trades, summary, sum_trade_charges(result.trades)._asdict())
 
@@ -64,11 +70,12 @@ def build_breakdown(trades: Trades, summary: JsonObject, charges: JsonObject) ->
 
 
 def build_pnl_curve(rows: Sequence[BacktestRow], capital: float) -> list[JsonObject]:
-    """Return the downsampled P&L of all `rows` at each day's close, after an initial point of 0."""
+    """Return the downsampled P&L and drawdown of all `rows` at each day's close, after an initial point of 0."""
     daily_pnl = sum_curves([load_daily_pnl(row.id) for row in rows])
     timestamps = np.append(daily_pnl.timestamps[0], daily_pnl.timestamps)
     equity = downsample_equity(Curve(timestamps, capital + np.append(0, daily_pnl.values)))
-    return build_points(equity.timestamps, equity.values - capital)
+    points = build_points(equity.timestamps, equity.values - capital)
+    return [point | {"drawdown_pct": pct} for point, pct in zip(points, equity.drawdown_pcts.tolist(), strict=True)]
 
 
 def build_points(timestamps: IntArray, values: FloatArray) -> list[JsonObject]:

@@ -4,6 +4,7 @@ from engine.conditions import Condition, ConditionError, Operand, build_operand,
 from engine.conditions.parsing import CONSTANT, MAX_CONDITION_COUNT, OFFSET, SCALE_FACTOR
 from engine.conditions.sentences import COMPARATOR_LABELS, PATTERN_COMPARATOR_LABELS, build_sentence_parts
 from engine.conditions.validation import list_operand_timeframes
+from engine.conditions.warnings import find_warning
 from engine.indicators import CANDLE_FIELD_KEYS, CATEGORIES, POPULAR_KEYS
 from engine.timeframes import Timeframe
 
@@ -28,8 +29,8 @@ def get_catalogue() -> dict[str, Any]:
 
 
 def describe_draft(condition: Condition, timeframe: Timeframe) -> dict[str, str | None]:
-    """Return the sentence parts of `condition`, with the validation error that saving it would raise."""
-    parts = build_sentence_parts(condition)._asdict()
+    """Return the sentence parts of `condition`, with its warning and the error that saving it would raise."""
+    parts = build_sentence_parts(condition)._asdict() | {"warning": find_warning(condition)}
     try:
         validate_condition(condition, timeframe)
     except ConditionError as error:

@@ -23,7 +23,7 @@ from engine.conditions import (
     validate_group,
 )
 from engine.conditions.parsing import MAX_CONDITION_COUNT, OFFSET, SCALE_FACTOR
-from engine.conditions.sentences import describe_item
+from engine.conditions.sentences import list_group_lines
 from engine.timeframes import Timeframe
 
 
@@ -123,8 +123,7 @@ class GroupDescriptionSerializer(serializers.Serializer):
 
     def to_representation(self, instance: object) -> dict[str, Any]:
         group = parse_group(instance)
-        lines = [describe_item(item) for item in group.conditions]
-        return {"logic": group.logic.value, "sentence": describe_group(group), "lines": lines}
+        return {"logic": group.logic.value, "sentence": describe_group(group), "lines": list_group_lines(group)}
 
 
 class ConditionResultSerializer(serializers.Serializer):
@@ -152,3 +151,4 @@ class ConditionDescriptionSerializer(serializers.Serializer):
         allow_null=True, help_text="Null if the sentence has no right side, as for a pattern."
     )
     error = serializers.CharField(allow_null=True, help_text="Why the condition cannot be saved on this time frame.")
+    warning = serializers.CharField(allow_null=True, help_text="A probable mistake that does not prevent saving.")

@@ -27,7 +27,11 @@ class MarketModel:
 
 @dataclass(frozen=True, slots=True, kw_only=True, eq=False)
 class InstrumentResult:
-    """`daily_pnl` is cumulative, at each session's last close, with the timestamp of that date's midnight."""
+    """`daily_pnl` is cumulative, at each session's last close, with the timestamp of that date's midnight.
+
+    `ready_timestamp` is the first candle with enough history for an entry signal. `max_leverage` is the largest
+    position's value at entry, as a multiple of the capital.
+    """
 
     trades: Trades
     metrics: TradeMetrics
@@ -35,14 +39,19 @@ class InstrumentResult:
     daily_pnl: Curve
     buy_and_hold_pnl: float
     skipped_entry_count: int
-    has_enough_history: bool
+    max_leverage: float
+    ready_timestamp: int | None
+
+    @property
+    def has_enough_history(self) -> bool:
+        return self.ready_timestamp is not None
 
 
 def backtest_instrument(
     rules: StrategyRules, histories: Sequence[ContractHistory], market: MarketModel
 ) -> InstrumentResult:
     """Trade each of `histories` in turn: one per contract of a dynamic future, or only one for other instruments."""
-    periods, has_enough_history = evaluate_histories(rules, histories, market.calendar)
+    periods, ready_timestamp = evaluate_histories(rules, histories, market.calendar)
     trade_arrays, equity_curves, daily_curves = [], [], []
     balance = rules.capital
     skipped_entry_count = 0
@@ -57,6 +66,7 @@ def backtest_instrument(
         skipped_entry_count += skipped_count
 
     all_trades = np.concatenate(trade_arrays)
+    position_values = all_trades["entry_price"] * all_trades["quantity"] * market.costs.contract_multiplier
     return InstrumentResult(
         trades=all_trades,
         metrics=compute_metrics(all_trades),
@@ -64,7 +74,8 @@ def backtest_instrument(
         daily_pnl=concatenate_curves(daily_curves),
         buy_and_hold_pnl=compute_buy_and_hold_pnl(rules, periods, market.costs),
         skipped_entry_count=skipped_entry_count,
-        has_enough_history=has_enough_history,
+        max_leverage=float(position_values.max(initial=0)) / rules.capital,
+        ready_timestamp=ready_timestamp,
     )
 
 

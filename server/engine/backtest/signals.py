@@ -9,7 +9,7 @@ from engine.arrays import BoolArray
 from engine.backtest.simulation import SimulationData
 from engine.calendar import TradingCalendar
 from engine.candles import Candles
-from engine.conditions import ConditionGroup, Evaluator, list_operands
+from engine.conditions import Condition, ConditionGroup, Evaluator, Logic, list_operands
 from engine.rules import StrategyRules
 from engine.sessions import index_sessions
 from engine.timeframes import Timeframe
@@ -28,24 +28,25 @@ class ContractHistory(NamedTuple):
 
 def evaluate_histories(
     rules: StrategyRules, histories: Sequence[ContractHistory], calendar: TradingCalendar
-) -> tuple[list[SimulationData], bool]:
-    """Return one period for each history that has candles after its warm-up, and whether the history is long enough.
+) -> tuple[list[SimulationData], int | None]:
+    """Return one period for each history that has candles after its warm-up, and the ready timestamp.
 
-    It is too short if there is no entry signal and an entry operand is undefined on every candle.
+    That is the first traded candle on which the entry group could be true, or None if every history is too short.
     """
     periods: list[SimulationData] = []
-    has_enough_history = False
+    ready_timestamps = []
     for history in histories:
         evaluator = Evaluator(history.candles_by_timeframe, rules.timeframe, calendar)
         start_index = int(evaluator.candles.timestamp.searchsorted(history.start_timestamp))
         if start_index == len(evaluator.candles):
             continue
         periods.append(evaluate_period(rules, evaluator, calendar, start_index, follows_roll=bool(periods)))
-        if periods[-1].entry_orders.any() or not has_undefined_operand(evaluator, rules.entry):
-            has_enough_history = True
+        ready_index = max(start_index, count_undefined_candles(evaluator, rules.entry))
+        if ready_index < len(evaluator.candles):
+            ready_timestamps.append(int(evaluator.candles.timestamp[ready_index]))
     if not periods:
         raise NoCandlesError
-    return periods, has_enough_history
+    return periods, min(ready_timestamps, default=None)
 
 
 def evaluate_period(
@@ -72,6 +73,15 @@ def evaluate_period(
         session_open_timestamps=sessions.open_timestamps,
         session_close_timestamps=sessions.close_timestamps,
     )
+
+
+def count_undefined_candles(evaluator: Evaluator, item: Condition | ConditionGroup) -> int:
+    """Return the number of leading candles on which undefined operands make `item` false."""
+    if isinstance(item, ConditionGroup):
+        counts = [count_undefined_candles(evaluator, child) for child in item.conditions]
+        return max(counts, default=0) if item.logic is Logic.AND else min(counts, default=0)
+    is_undefined = np.any([np.isnan(evaluator.compute_operand(operand)) for operand in item.operands], axis=0)
+    return int(np.append(is_undefined, False).argmin())
 
 
 def has_undefined_operand(evaluator: Evaluator, group: ConditionGroup) -> bool:

@@ -28,19 +28,24 @@ class SentenceParts(NamedTuple):
     right: str | None
 
 
-def describe_group(group: ConditionGroup) -> str:
+def describe_group(group: ConditionGroup, separator: str = " ") -> str:
     if len(group.conditions) == 1:
         return describe_item(group.conditions[0])
-    return f" {group.logic.lower()} ".join(
+    return f"{separator}{group.logic.lower()} ".join(
         f"({describe_item(item)})" if isinstance(item, ConditionGroup) else describe_item(item)
         for item in group.conditions
     )
 
 
-def describe_item(item: Condition | ConditionGroup) -> str:
+def list_group_lines(group: ConditionGroup) -> list[str]:
+    """Return one text for each item. That of a nested group has a line break between its conditions."""
+    return [describe_item(item, separator="\n") for item in group.conditions]
+
+
+def describe_item(item: Condition | ConditionGroup, separator: str = " ") -> str:
     if isinstance(item, Condition):
         return describe_condition(item)
-    return describe_group(item) or "An empty group, which is never met"
+    return describe_group(item, separator) or "An empty group, which is never met"
 
 
 def describe_condition(condition: Condition) -> str:

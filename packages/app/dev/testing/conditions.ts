@@ -84,6 +84,6 @@ export function respondToConditionEditor({ transport }: ReturnType<typeof create
   transport.respond('POST /conditions/describe', ({ body }) => {
     const { left, comparator, right } = (body as Schemas['DraftConditionRequest']).condition;
     const label = CATALOGUE.comparators.find(({ value }) => value === comparator)?.label ?? comparator;
-    return { left: describeSide(left), comparator: label, right: describeSide(right), error: null };
+    return { left: describeSide(left), comparator: label, right: describeSide(right), error: null, warning: null };
   });
 }

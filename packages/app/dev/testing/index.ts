@@ -1,6 +1,7 @@
 export * from '../fakes/fakeServices';
 export { buildErrorResponse, type RecordedRequest } from '../fakes/fakeTransport';
 export * from './alertBuilders';
+export * from './backtestBuilders';
 export * from './builders';
 export * from './fields';
 export * from './marketBuilders';

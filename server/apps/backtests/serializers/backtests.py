@@ -6,6 +6,7 @@ from apps.backtests.serializers.reports import (
     BacktestSummarySerializer,
     BacktestTradeSerializer,
     CurvePointSerializer,
+    PnlPointSerializer,
 )
 from apps.common.choices import get_enum_choices
 from apps.conditions.serializers import OperandSerializer
@@ -81,7 +82,7 @@ class BacktestRowSerializer(serializers.Serializer):
 class BacktestDetailSerializer(BacktestSerializer):
     snapshot = DescribedDefinitionSerializer(help_text="The strategy as it was tested.")
     breakdown = BacktestBreakdownSerializer(allow_null=True)
-    pnl_curve = CurvePointSerializer(many=True)
+    pnl_curve = PnlPointSerializer(many=True)
     results = BacktestRowSerializer(many=True, source="rows")
 
 

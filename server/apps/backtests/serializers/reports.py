@@ -58,6 +58,10 @@ class BacktestSummarySerializer(TradeMetricsSerializer):
     max_drawdown_pct = RoundedFloatField(help_text="Over several instruments, that of the worst one.")
     buy_and_hold_pnl = RoundedFloatField()
     skipped_entry_count = serializers.IntegerField(help_text="Entries whose quantity was 0.")
+    max_leverage = RoundedFloatField(help_text="The largest position's value, as a multiple of the strategy's capital.")
+    warm_up_day_count = serializers.IntegerField(
+        help_text="Days from the first candle until the entry indicators had values; the most of any instrument."
+    )
     first_candle_time = TimestampField(source="start_timestamp")
     last_candle_time = TimestampField(source="end_timestamp")
 
@@ -86,6 +90,10 @@ class BacktestBreakdownSerializer(serializers.Serializer):
 class CurvePointSerializer(serializers.Serializer):
     timestamp = serializers.IntegerField(help_text="Unix seconds.")
     value = RoundedFloatField()
+
+
+class PnlPointSerializer(CurvePointSerializer):
+    drawdown_pct = RoundedFloatField(help_text="The fall of the combined equity from its previous peak.")
 
 
 class BacktestTradeSerializer(serializers.Serializer):

@@ -50,6 +50,24 @@ def test_combined_curve_runs_from_zero_to_the_net_pnl(mixed_result):
     assert (values[0], values[-1]) == (0, mixed_result["summary"]["pnl"])
 
 
+def test_combined_drawdown_is_measured_on_the_total_capital(user):
+    create_priced_instrument("INFY", LOSING_CLOSES)
+    create_priced_instrument("SBIN", [99, 99, 99])
+
+    backtest = run_backtest(user, instruments=["INFY", "SBIN"])
+
+    assert backtest.pnl_curve[-1]["drawdown_pct"] == pytest.approx(backtest.summary["max_drawdown_pct"] / 2)
+
+
+def test_summary_counts_the_days_before_the_indicators_had_values(user):
+    last_day = DAY + timedelta(days=2)
+    store_closes(create_priced_instrument(), [100] * 30, last_day)
+
+    backtest = run_backtest(user, end_date=last_day, entry=build_group(build_condition()))
+
+    assert backtest.summary["warm_up_day_count"] == 2
+
+
 def test_summary_gives_the_range_that_had_candles(api_client, user):
     store_closes(create_priced_instrument(), WINNING_CLOSES, DAY - timedelta(days=1))
 

@@ -1,9 +1,6 @@
-import json
 from unittest.mock import Mock
 
 import pytest
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 from django.core.files.storage import default_storage
 
 from apps.backtests.completion import fail_backtest
@@ -14,7 +11,6 @@ from apps.backtests.tasks import process_pending_rows, recover_backtests
 from apps.backtests.tests.builders import create_priced_instrument, get_used_quota, queue_backtest, run_backtest
 from apps.backtests.work_queue import LEASE_DURATION, claim_next_row
 from apps.common.tests.concurrency import run_concurrently
-from apps.common.websocket import get_user_group_name
 
 
 @pytest.fixture(autouse=True)
@@ -53,15 +49,14 @@ def test_concurrent_workers_finish_a_backtest_with_every_row(transactional_db, u
     assert user.backtests.get().summary["trade_count"] == 2
 
 
-def test_progress_is_sent_for_each_instrument(user, django_capture_on_commit_callbacks):
-    layer = get_channel_layer()
-    async_to_sync(layer.group_add)(get_user_group_name(user.id), "device")
+def test_progress_is_sent_for_each_instrument(user, monkeypatch):
+    send_user_message = Mock()
+    monkeypatch.setattr("apps.backtests.completion.send_user_message", send_user_message)
     queue_backtest(user, instruments=["RELIANCE", "INFY"])
 
-    with django_capture_on_commit_callbacks(execute=True):
-        process_pending_rows()
+    process_pending_rows()
 
-    messages = [json.loads(async_to_sync(layer.receive)("device")["text"]) for _ in range(2)]
+    messages = [call.args[1].data for call in send_user_message.call_args_list]
     assert [(item["symbol"], item["status"]) for item in messages] == [("RELIANCE", "running"), ("INFY", "done")]
 
 

@@ -42,7 +42,13 @@ def test_catalogue_requires_sign_in(anonymous_client):
 def test_describes_a_draft_in_three_parts(api_client):
     response = describe_draft(api_client, build_operand_json("rsi", timeframe="1D"))
 
-    assert response.json() == {"left": "Daily RSI(14)", "comparator": "is above", "right": "55", "error": None}
+    assert response.json() == {
+        "left": "Daily RSI(14)",
+        "comparator": "is above",
+        "right": "55",
+        "error": None,
+        "warning": None,
+    }
 
 
 def test_describes_a_draft_that_does_not_fit_the_timeframe_with_its_error(api_client):
@@ -91,3 +97,11 @@ def test_group_description_has_one_line_per_item():
         "sentence": "Open is above 10 or Close is above 10",
         "lines": ["Open is above 10", "Close is above 10"],
     }
+
+
+def test_nested_group_description_breaks_between_its_conditions():
+    nested_group = build_group_json(build_condition_json("open"), build_condition_json("close"), logic="OR")
+
+    lines = GroupDescriptionSerializer(build_group_json(nested_group)).data["lines"]
+
+    assert lines == ["Open is above 10\nor Close is above 10"]

@@ -88,3 +88,18 @@ def test_history_without_candles_is_refused():
 
 def test_history_shorter_than_an_entry_indicator_is_reported():
     assert not run_table(["100", "101"], entry=CLOSE_ABOVE_SMA).has_enough_history
+
+
+@pytest.mark.parametrize(("logic", "expected_time"), [("AND", time(9, 25)), ("OR", time(9, 15))])
+def test_strategy_is_ready_when_its_entry_group_could_be_true(logic, expected_time):
+    entry = build_group(({"key": "close"}, ">", 0), ({"key": "sma", "params": {"period": 3}}, ">", 0))
+
+    result = run_table(["100"] * 4, entry=entry | {"logic": logic})
+
+    assert result.ready_timestamp == to_timestamp(MONDAY, expected_time)
+
+
+def test_leverage_is_the_largest_position_over_the_capital():
+    result = run_table(["100 entry", "100"], build_market(contract_multiplier=10), quantity=300)
+
+    assert result.max_leverage == 3

@@ -19,6 +19,7 @@ import {
   Select,
   SPACING,
   Text,
+  TextSlot,
   Touchable,
 } from '../../ui';
 import { findIndicator } from '../indicators/catalogue';
@@ -90,6 +91,9 @@ export function ConditionSentence({
         {!isPattern && renderSide('right')}
       </View>
       <FieldMessage error={error ?? (hasRightSide && liveError ? liveError : undefined)} />
+      <TextSlot variant="caption" color="warning">
+        {description?.warning}
+      </TextSlot>
     </Column>
   );
 }

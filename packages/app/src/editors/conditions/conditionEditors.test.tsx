@@ -222,13 +222,13 @@ describe('errors', () => {
     });
   });
 
-  it('appear before saving', async () => {
+  it.each(['error', 'warning'])('appear before saving, from the %s field', async (fieldName) => {
     const services = createServices();
     services.transport.respond('POST /conditions/describe', {
       left: 'RSI(14)',
       comparator: 'is above',
       right: '50',
-      error: 'Does not fit.',
+      [fieldName]: 'Does not fit.',
     });
     await renderGroup([RSI_ABOVE_50], undefined, services);
 

@@ -3,9 +3,9 @@ import type { SymbolListProps } from './InstrumentsSheet';
 
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { Button, Chip, Field, Row, SPACING, useConfirm } from '../../ui';
+import { Button, Chip, Field, Row, useConfirm } from '../../ui';
 import { InstrumentsSheet } from './InstrumentsSheet';
 
 const COLLAPSED_CHIP_COUNT = 8;
@@ -40,7 +40,7 @@ export function InstrumentsField({
 
   return (
     <Field label={label} error={error} hint={hint ?? `${value.length} of ${maxCount}`}>
-      <Row isWrapping gap="none" style={styles.chips}>
+      <Row isWrapping rowGap="none">
         {visibleSymbols.map((symbol) => (
           <Chip key={symbol} label={symbol} onRemove={() => onChange(value.filter((other) => other !== symbol))} />
         ))}
@@ -60,7 +60,3 @@ export function InstrumentsField({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: SPACING.sm },
-});

@@ -25,6 +25,9 @@ beforeEach(() => onChange.mockClear());
 
 test.each([
   ['1,00,000', 100000],
+  ['1,250', 1250],
+  ['1,5', 1.5],
+  ['0,025', 0.025],
   ['.5', 0.5],
   ['-20', -20],
   ['', null],
@@ -59,6 +62,20 @@ test('NumberField shows a value that the form sets over typed text', async () =>
   await pressButton('Use last price');
 
   expect(screen.getByLabelText('Price')).toHaveDisplayValue('512.35');
+});
+
+test('NumberField groups the digits of an integer', async () => {
+  await renderComponent(<NumberField label="Capital" isInteger value={100_000} onChange={onChange} />);
+
+  expect(screen.getByLabelText('Capital')).toHaveDisplayValue('1,00,000');
+});
+
+test('NumberField reads a grouped integer after its last digit is deleted', async () => {
+  await renderComponent(<NumberField label="Quantity" isInteger value={1500} onChange={onChange} />);
+
+  await enterText('Quantity', '1,50');
+
+  expect(onChange).toHaveBeenCalledWith(150);
 });
 
 test('SelectField reports a numeric option as a number', async () => {

@@ -9,6 +9,8 @@ import { SPACING } from '../theme';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
+  /** The gap between the lines of a wrapping row. Defaults to `gap`. */
+  rowGap?: SpacingName;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   isPadded?: boolean;
@@ -16,11 +18,20 @@ interface StackProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({ gap = 'sm', align, justify, isPadded, isFlexible, style, ...props }: StackProps) {
+export function Column({
+  gap = 'sm',
+  rowGap = gap,
+  align,
+  justify,
+  isPadded,
+  isFlexible,
+  style,
+  ...props
+}: StackProps) {
   return (
     <View
       style={[
-        { gap: SPACING[gap], alignItems: align, justifyContent: justify },
+        { columnGap: SPACING[gap], rowGap: SPACING[rowGap], alignItems: align, justifyContent: justify },
         isPadded && styles.padded,
         isFlexible && styles.flexible,
         style,

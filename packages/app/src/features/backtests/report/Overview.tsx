@@ -16,13 +16,17 @@ import {
 } from '../../../ui';
 import { formatCoveredRange, formatWinRate } from '../formatting';
 
+const MIN_REPORTED_LEVERAGE = 1.1;
+
 interface OverviewProps {
   summary: Schemas['BacktestSummary'];
+  /** Names the instrument whose drawdown a combined summary shows. */
+  drawdownSymbol?: string;
   /** The curves, which are omitted if there are no trades. */
   children: ReactNode;
 }
 
-export function Overview({ summary, children }: OverviewProps) {
+export function Overview({ summary, drawdownSymbol, children }: OverviewProps) {
   return (
     <>
       <Column isPadded gap="xs">
@@ -34,13 +38,25 @@ export function Overview({ summary, children }: OverviewProps) {
           </Text>
         </Row>
         <Text variant="caption">Tested from {formatCoveredRange(summary)}</Text>
+        {summary.warm_up_day_count > 0 && (
+          <Text variant="caption" color="warning">
+            The indicators needed up to {formatCount(summary.warm_up_day_count, 'day')} of that to warm up.
+          </Text>
+        )}
       </Column>
       {summary.trade_count > 0 && children}
       <StatGrid
         stats={[
           { label: 'Trades', value: formatNumber(summary.trade_count) },
           { label: 'Win rate', value: formatWinRate(summary) },
-          { label: 'Worst drawdown', value: formatPercent(summary.max_drawdown_pct) },
+          {
+            label: 'Max drawdown',
+            value: (
+              <Text variant="strong">
+                {formatPercent(summary.max_drawdown_pct)} <Text variant="caption">{drawdownSymbol}</Text>
+              </Text>
+            ),
+          },
         ]}
       />
       {getWarnings(summary).map((message) => (
@@ -50,7 +66,8 @@ export function Overview({ summary, children }: OverviewProps) {
   );
 }
 
-function getWarnings({ trade_count, skipped_entry_count, has_too_few_trades }: Schemas['BacktestSummary']): string[] {
+function getWarnings(summary: Schemas['BacktestSummary']): string[] {
+  const { trade_count, skipped_entry_count, has_too_few_trades, max_leverage } = summary;
   const warnings = [];
   if (trade_count === 0 && skipped_entry_count === 0) {
     warnings.push('The strategy never entered. Try a longer period or looser entry conditions.');
@@ -61,6 +78,9 @@ function getWarnings({ trade_count, skipped_entry_count, has_too_few_trades }: S
   if (skipped_entry_count > 0) {
     const entries = formatCount(skipped_entry_count, 'entry was', 'entries were');
     warnings.push(`${entries} skipped because the quantity came to 0. Raise the capital or the position size.`);
+  }
+  if (max_leverage >= MIN_REPORTED_LEVERAGE) {
+    warnings.push(`Positions reached ${formatNumber(max_leverage, 1)} times the capital, so this return needs margin.`);
   }
   return warnings;
 }

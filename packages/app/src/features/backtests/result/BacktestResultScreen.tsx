@@ -1,7 +1,7 @@
 import type { ScreenProps } from '../../../ui';
 
 import { isBacktestUnfinished } from '../../../api/backtests';
-import { Button, QueryView, Screen } from '../../../ui';
+import { Button, EqualColumns, QueryView, Screen } from '../../../ui';
 import { HistoryButton } from '../BacktestHistoryScreen';
 import { useBacktest } from '../queries';
 import { getSetupParams } from '../setup/settings';
@@ -22,7 +22,14 @@ export function BacktestResultScreen({ route, navigation }: ScreenProps<'Backtes
       layout="fixed"
       footer={
         backtest?.summary && (
-          <Button variant="secondary" label="Backtest again" requiresConnection onPress={openSetup} />
+          <EqualColumns>
+            <Button
+              variant="secondary"
+              label="Edit strategy"
+              onPress={() => navigation.navigate('StrategyBuilder', { strategyId: backtest.strategy_id })}
+            />
+            <Button variant="secondary" label="Backtest again" requiresConnection onPress={openSetup} />
+          </EqualColumns>
         )
       }
     >

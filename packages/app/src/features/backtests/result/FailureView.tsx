@@ -4,7 +4,7 @@ import type { BacktestDetail } from '../queries';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, showErrorToast } from '../../../ui';
+import { EmptyState, ListRow, showErrorToast } from '../../../ui';
 import { useRetryBacktest } from '../queries';
 
 interface FailureViewProps {
@@ -34,6 +34,8 @@ export function FailureView({ backtest, onRetried, onChangeDates }: FailureViewP
         action={hasNoData ? datesAction : retryAction}
         secondaryAction={hasNoData ? retryAction : datesAction}
       />
+      {hasNoData &&
+        backtest.results.map((row) => <ListRow key={row.id} title={row.symbol} subtitle={row.skip_message} />)}
     </ScrollView>
   );
 }

@@ -2,11 +2,12 @@ import type { QueryState } from '../../../ui';
 import type { BacktestDetail } from '../queries';
 import type { AnalysisProps } from '../report/Analysis';
 
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Banner, formatCount, QueryList, Tabs } from '../../../ui';
 import { Analysis } from '../report/Analysis';
 import { CurveChart } from '../report/CurveChart';
+import { DrawdownChart } from '../report/DrawdownChart';
 import { Overview } from '../report/Overview';
 import { InstrumentRow } from './InstrumentRow';
 import { SortBar } from './SortBar';
@@ -29,6 +30,13 @@ export function ResultList({ query, backtest, summary, breakdown }: ResultListPr
   const [order, setOrder] = useState(getDefaultOrder('pnl'));
   const rows = backtest.results;
   const skippedCount = rows.filter((row) => row.status === 'skipped').length;
+  const hasSeveralResults = rows.length - skippedCount > 1;
+  const hasTrades = summary.trade_count > 0;
+  const [deepestDrawdownRow] = sortRows(rows, getDefaultOrder('max_drawdown_pct'));
+  const drawdownPoints = useMemo(
+    () => backtest.pnl_curve.map(({ timestamp, drawdown_pct }) => ({ timestamp, value: -drawdown_pct })),
+    [backtest.pnl_curve],
+  );
 
   return (
     <QueryList
@@ -38,14 +46,20 @@ export function ResultList({ query, backtest, summary, breakdown }: ResultListPr
       renderItem={({ item }) => <InstrumentRow row={item} combinedSummary={summary} />}
       ListHeaderComponent={
         <>
-          <Overview summary={summary}>
+          <Overview
+            summary={summary}
+            drawdownSymbol={hasSeveralResults && hasTrades ? deepestDrawdownRow.symbol : undefined}
+          >
             <CurveChart label="Total P&L curve" points={backtest.pnl_curve} />
           </Overview>
           {skippedCount > 0 && (
             <Banner message={`${skippedCount} of ${formatCount(rows.length, 'instrument')} skipped. See why below.`} />
           )}
           <Tabs label="Result" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-          {tab === 'instruments' && rows.length - skippedCount > 1 && <SortBar order={order} onChange={setOrder} />}
+          {tab === 'instruments' && hasSeveralResults && <SortBar order={order} onChange={setOrder} />}
+          {tab === 'analysis' && hasTrades && (
+            <DrawdownChart points={drawdownPoints} caption="Combined, at each day’s close" />
+          )}
           {tab === 'analysis' && <Analysis backtest={backtest} summary={summary} breakdown={breakdown} />}
           {tab === 'rules' && <TestedRules backtest={backtest} />}
         </>

@@ -1,27 +1,17 @@
 import type { Schemas } from '../../../api';
 import type { ScreenProps } from '../../../ui';
 
-import { LineChart } from '@niyam/chart';
 import { useState } from 'react';
 
 import { flattenPages } from '../../../api';
-import {
-  EmptyState,
-  formatPercent,
-  QueryFallback,
-  QueryList,
-  Screen,
-  SectionLabel,
-  Tabs,
-  useColors,
-} from '../../../ui';
+import { EmptyState, QueryFallback, QueryList, Screen, Tabs } from '../../../ui';
 import { useInstrumentReport, useTrades } from '../queries';
 import { Analysis } from '../report/Analysis';
 import { CurveChart } from '../report/CurveChart';
+import { DrawdownChart } from '../report/DrawdownChart';
 import { Overview } from '../report/Overview';
 import { TradeRow } from './TradeRow';
 
-const DRAWDOWN_CHART_HEIGHT = 96;
 const TAB_OPTIONS = [
   { value: 'trades', label: 'Trades' },
   { value: 'analysis', label: 'Analysis' },
@@ -44,7 +34,6 @@ interface TradeListProps {
 }
 
 function TradeList({ rowId, report }: TradeListProps) {
-  const colors = useColors();
   const query = useTrades(rowId);
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('trades');
   const isTradesTab = tab === 'trades';
@@ -60,15 +49,7 @@ function TradeList({ rowId, report }: TradeListProps) {
         <>
           <Overview summary={report.summary}>
             <CurveChart label="Equity curve" points={report.equity} />
-            <SectionLabel>Drawdown</SectionLabel>
-            <LineChart
-              accessibilityLabel="Drawdown curve"
-              points={report.drawdown}
-              height={DRAWDOWN_CHART_HEIGHT}
-              colors={colors}
-              lineColor={colors.loss}
-              formatValue={formatPercent}
-            />
+            <DrawdownChart points={report.drawdown} caption="The fall from the last peak" />
           </Overview>
           <Tabs label="Instrument result" options={TAB_OPTIONS} value={tab} onChange={setTab} />
         </>

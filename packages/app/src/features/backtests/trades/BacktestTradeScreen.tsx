@@ -4,16 +4,17 @@ import type { ScreenProps } from '../../../ui';
 import {
   Badge,
   Button,
+  Column,
   EqualColumns,
   formatCount,
   formatNumber,
   formatPrice,
   KeyValueRow,
-  ListRow,
   QueryView,
   Row,
   Screen,
   SignedText,
+  StatGrid,
   Text,
 } from '../../../ui';
 import { EXIT_REASON_LABELS, formatCandleTime } from '../formatting';
@@ -60,23 +61,33 @@ interface TradeDetailsProps {
 function TradeDetails({ report }: TradeDetailsProps) {
   const { backtest, trade, segment } = report;
   const quantity = formatCount(trade.quantity, segment === 'equity' ? 'share' : 'lot');
-  const renderFill = (isBuy: boolean, time: string, price: number) => (
-    <ListRow
-      title={`${isBuy ? 'Bought' : 'Sold'} ${quantity}`}
-      subtitle={formatCandleTime(time, backtest.timeframe)}
-      trailing={<Text variant="strong">{formatPrice(price, segment)}</Text>}
-    />
-  );
+  const buildFillStat = (isBuy: boolean, time: string, price: number) => ({
+    label: `${isBuy ? 'Bought' : 'Sold'} ${quantity} at`,
+    value: (
+      <>
+        <Text variant="strong">{formatPrice(price, segment)}</Text>
+        <Text variant="caption">{formatCandleTime(time, backtest.timeframe)}</Text>
+      </>
+    ),
+  });
 
   return (
     <>
-      <Row isPadded justify="space-between">
-        <SignedText variant="price" value={trade.pnl} />
-        <Badge label={EXIT_REASON_LABELS[trade.exit_reason]} color="text" />
-      </Row>
+      <Column isPadded>
+        <Row justify="space-between">
+          <SignedText variant="price" value={trade.pnl} />
+          <Badge label={EXIT_REASON_LABELS[trade.exit_reason]} color="text" />
+        </Row>
+        <StatGrid
+          isFlush
+          columnCount={2}
+          stats={[
+            buildFillStat(backtest.side === 'buy', trade.entry_time, trade.entry_price),
+            buildFillStat(backtest.side === 'sell', trade.exit_time, trade.exit_price),
+          ]}
+        />
+      </Column>
       <TradeChart key={trade.number} report={report} />
-      {renderFill(backtest.side === 'buy', trade.entry_time, trade.entry_price)}
-      {renderFill(backtest.side === 'sell', trade.exit_time, trade.exit_price)}
       <KeyValueRow label="Stop at exit" value={formatPrice(trade.stop_price, segment)} />
       <KeyValueRow label="Target" value={formatPrice(trade.target_price, segment)} />
       <Costs backtest={backtest} amounts={trade} charges={report.charges} />

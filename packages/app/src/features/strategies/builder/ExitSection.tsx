@@ -1,4 +1,4 @@
-import { EqualColumns, FormField, NumberField } from '../../../ui';
+import { EqualColumns, FormField, NumberField, SectionLabel } from '../../../ui';
 import { ConditionsField } from './ConditionsField';
 import { FormSection } from './FormSection';
 import { useStrategyForm, useStrategyValue } from './useStrategyForm';
@@ -29,10 +29,11 @@ export function ExitSection() {
               />
             )}
           </FormField>
+          <SectionLabel isFlush>Or exit when</SectionLabel>
           <ConditionsField
             name="exit"
             label="Exit"
-            emptyText="Add a condition to exit before the stop-loss or target."
+            emptyText="Optional. Closes a trade before its stop-loss or target."
           />
         </>
       )}

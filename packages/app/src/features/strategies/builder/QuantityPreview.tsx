@@ -14,11 +14,13 @@ import {
   Text,
 } from '../../../ui';
 import { usePreview } from './usePreview';
+import { useStrategyValue } from './useStrategyForm';
 
 const COLLAPSED_ROW_COUNT = 3;
 
 export function QuantityPreview() {
   const { preview, isError, refetch } = usePreview();
+  const capital = useStrategyValue('capital');
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isError)
@@ -26,10 +28,16 @@ export function QuantityPreview() {
   if (!preview?.quantities.length) return null;
 
   const { quantities, zero_quantity_warning: warning } = preview;
+  const largestValue = Math.max(...quantities.map((row) => row.position_value ?? 0));
   return (
     <Column>
       <SectionLabel isFlush>At the last price</SectionLabel>
       {warning && <Banner message={warning} />}
+      {largestValue > capital && (
+        <Text variant="caption" color="warning">
+          A position of {formatCompactMoney(largestValue)} is more than your capital, so it needs margin.
+        </Text>
+      )}
       {quantities.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((row) => (
         <QuantityRow key={row.instrument.symbol} {...row} />
       ))}

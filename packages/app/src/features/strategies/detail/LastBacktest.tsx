@@ -45,7 +45,8 @@ export function LastBacktest({ strategy }: LastBacktestProps) {
         <Text variant="strong">{backtest.status === 'failed' ? 'Failed. Open it to retry.' : 'Running…'}</Text>
       )}
       <Text variant="caption">
-        {formatDate(backtest.start_date)} to {formatDate(backtest.end_date)}
+        {formatDate(summary?.first_candle_time ?? backtest.start_date)} to{' '}
+        {formatDate(summary?.last_candle_time ?? backtest.end_date)}
       </Text>
       {dayjs(strategy.updated_at).isAfter(backtest.created_at) && (
         <Text variant="caption" color="warning">
