@@ -2763,7 +2763,7 @@ components:
         pnl_curve:
           type: array
           items:
-            $ref: '#/components/schemas/CurvePoint'
+            $ref: '#/components/schemas/PnlPoint'
         results:
           type: array
           items:
@@ -2997,6 +2997,15 @@ components:
         skipped_entry_count:
           type: integer
           description: Entries whose quantity was 0.
+        max_leverage:
+          type: number
+          format: double
+          description: The largest position's value, as a multiple of the strategy's
+            capital.
+        warm_up_day_count:
+          type: integer
+          description: Days from the first candle until the entry indicators had values;
+            the most of any instrument.
         first_candle_time:
           type: string
           format: date-time
@@ -3017,6 +3026,7 @@ components:
       - longest_winning_streak
       - max_drawdown_pct
       - max_gain
+      - max_leverage
       - max_loss
       - pnl
       - profit_factor
@@ -3024,6 +3034,7 @@ components:
       - skipped_entry_count
       - slippage
       - trade_count
+      - warm_up_day_count
       - win_rate_pct
     BacktestTrade:
       type: object
@@ -3462,11 +3473,16 @@ components:
           type: string
           nullable: true
           description: Why the condition cannot be saved on this time frame.
+        warning:
+          type: string
+          nullable: true
+          description: A probable mistake that does not prevent saving.
       required:
       - comparator
       - error
       - left
       - right
+      - warning
     ConditionGroup:
       type: object
       description: Conditions and nested groups joined by `logic`. A group without
@@ -5537,6 +5553,23 @@ components:
       - remaining_day_count
       - state
       - trial_ends_at
+    PnlPoint:
+      type: object
+      properties:
+        timestamp:
+          type: integer
+          description: Unix seconds.
+        value:
+          type: number
+          format: double
+        drawdown_pct:
+          type: number
+          format: double
+          description: The fall of the combined equity from its previous peak.
+      required:
+      - drawdown_pct
+      - timestamp
+      - value
     PongMessage:
       type: object
       description: The reply to a ping.
