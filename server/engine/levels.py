@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from numba.extending import register_jitable
 
+from engine.candles import Candle
 from engine.tolerance import is_at_least, is_greater
 
 
@@ -75,3 +76,17 @@ def is_target_hit(rules: LevelRules, levels: Levels, price: float) -> bool:
 @register_jitable
 def get_stop_reason(levels: Levels) -> ExitReason:
     return ExitReason.TRAILING_STOP if levels.has_stop_trailed else ExitReason.STOP_LOSS
+
+
+def find_level_exit(rules: LevelRules, levels: Levels, candle: Candle) -> tuple[ExitReason, float] | None:
+    """Return the reason and price of the exit that `levels` cause in `candle`. The stop precedes the target."""
+    if is_stop_hit(rules, levels, candle.open):
+        return get_stop_reason(levels), candle.open
+    if is_target_hit(rules, levels, candle.open):
+        return ExitReason.TARGET, candle.open
+    adverse_price, favourable_price = (candle.low, candle.high) if rules.sign > 0 else (candle.high, candle.low)
+    if is_stop_hit(rules, levels, adverse_price):
+        return get_stop_reason(levels), levels.stop_price
+    if is_target_hit(rules, levels, favourable_price):
+        return ExitReason.TARGET, levels.target_price
+    return None

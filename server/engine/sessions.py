@@ -7,7 +7,7 @@ import numpy as np
 
 from engine.arrays import IntArray
 from engine.calendar import TradingCalendar
-from engine.ist import EPOCH_DATE, to_day_numbers, to_midnight_timestamps
+from engine.ist import EPOCH_DATE, to_date, to_day_numbers, to_midnight_timestamps, to_timestamp
 from engine.timeframes import Timeframe
 
 
@@ -53,3 +53,13 @@ def compute_end_timestamps(timestamps: IntArray, timeframe: Timeframe, sessions:
     close_timestamps = sessions.repeat_per_candle(sessions.close_timestamps)
     nominal_ends = timestamps + timeframe.seconds
     return np.where(timestamps < close_timestamps, np.minimum(nominal_ends, close_timestamps), nominal_ends)
+
+
+def get_candle_period(timestamp: float, timeframe: Timeframe, calendar: TradingCalendar) -> tuple[int, int]:
+    """Return the start and the end of the first scheduled candle that ends after `timestamp`."""
+    open_timestamp, close_timestamp = calendar.get_next_session(timestamp)
+    if not timeframe.is_intraday:
+        return to_timestamp(to_date(open_timestamp)), close_timestamp
+    elapsed_count = max(int(timestamp) - open_timestamp, 0) // timeframe.seconds
+    start_timestamp = open_timestamp + elapsed_count * timeframe.seconds
+    return start_timestamp, min(start_timestamp + timeframe.seconds, close_timestamp)

@@ -1,4 +1,6 @@
+from collections.abc import Collection
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.conf import settings
 
@@ -40,9 +42,13 @@ def require_any_link(user: User) -> None:
 
 
 def get_charges_broker(user: User) -> Broker:
-    """Return the broker whose rates apply to the simulated trades of `user`: the first linked, else Zerodha."""
-    links = list_links(user)
-    return Broker(links[0].broker) if links else Broker.ZERODHA
+    return get_charges_brokers([user.id])[user.id]
+
+
+def get_charges_brokers(user_ids: Collection[UUID]) -> dict[UUID, Broker]:
+    """Return the broker whose rates apply to each user's simulated trades: the first linked, else Zerodha."""
+    rows = BrokerLink.objects.filter(user__in=list(user_ids)).order_by("-created_at").values_list("user", "broker")
+    return dict.fromkeys(user_ids, Broker.ZERODHA) | {user_id: Broker(broker) for user_id, broker in rows}
 
 
 def get_enabled_segments(broker: str) -> list[Segment]:

@@ -42,12 +42,17 @@ class SignalReason(models.TextChoices):
     CONTRACT_EXPIRY = "contract_expiry", "Contract expires today"
 
 
+STOP_REASONS = [SignalReason.STOP_LOSS, SignalReason.TRAILING_STOP]
+DEADLINE_REASONS = [SignalReason.SQUARE_OFF, SignalReason.CONTRACT_ROLL, SignalReason.CONTRACT_EXPIRY]
+
+
 class SkipReason(models.TextChoices):
     """Why entry conditions that were met raised no signal."""
 
     BACKFILL = "backfill", "This candle arrived late, after a gap in the price feed."
     STALE_FEED = "stale_feed", "Live prices were delayed."
     LATE = "late", "Niyam checked this candle too late to trade at its price."
+    NO_DAILY_CANDLE = "no_daily_candle", "The previous session's daily candle had not arrived."
     OUTSIDE_ENTRY_HOURS = "outside_entry_hours", "It was outside the strategy's entry hours."
     MAX_TRADES = "max_trades", "The strategy's maximum trades for the day were used."
     ZERO_QUANTITY = "zero_quantity", "Position sizing gave a quantity of 0."

@@ -73,9 +73,10 @@ def create_missing_cursors(instruments: Collection[Instrument], timeframe: Timef
     # Sorted, so that concurrent inserts cannot deadlock.
     instrument_ids = sorted(instrument.id for instrument in instruments)
     now = int(timezone.now().timestamp())
-    start = {"timeframe": timeframe, "last_candle_timestamp": now - timeframe.seconds, "opening_timestamp": now}
+    start = {"timeframe": timeframe, "last_candle_timestamp": now - timeframe.seconds, "next_close_timestamp": now + 1}
     FeedProgress.objects.bulk_create(
-        [FeedProgress(instrument_id=instrument_id) for instrument_id in instrument_ids], ignore_conflicts=True
+        [FeedProgress(instrument_id=instrument_id, closed_until=now) for instrument_id in instrument_ids],
+        ignore_conflicts=True,
     )
     CandleCursor.objects.bulk_create(
         [CandleCursor(progress_id=instrument_id, **start) for instrument_id in instrument_ids], ignore_conflicts=True

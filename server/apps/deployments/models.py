@@ -53,7 +53,7 @@ class FeedProgress(models.Model):
     """What the feed has announced for a deployed instrument. No worker locks it, so the feed never waits for one."""
 
     instrument = models.OneToOneField(Instrument, on_delete=models.CASCADE, primary_key=True, related_name="+")
-    closed_until = models.BigIntegerField(default=0)
+    closed_until = models.BigIntegerField()
     backfilled_until = models.BigIntegerField(default=0)
     # The latest session's first price, and the start of the minute in which it traded.
     opening_price = models.FloatField(default=0)
@@ -62,6 +62,10 @@ class FeedProgress(models.Model):
     def __str__(self) -> str:
         return f"Feed progress of instrument {self.instrument_id}"
 
+    @property
+    def announced_until(self) -> int:
+        return max(self.closed_until, self.opening_timestamp)
+
 
 class CandleCursor(models.Model):
     """How far the bots of one instrument and time frame have got. A worker locks it while it runs them."""
@@ -69,8 +73,8 @@ class CandleCursor(models.Model):
     progress = models.ForeignKey(FeedProgress, on_delete=models.CASCADE, related_name="cursors", db_index=False)
     timeframe = models.CharField(choices=get_enum_choices(Timeframe))
     last_candle_timestamp = models.BigIntegerField(help_text="Candles that start later have not been processed.")
-    opening_timestamp = models.BigIntegerField(help_text="Later opening prices have not been processed.")
-    next_close_timestamp = models.BigIntegerField(default=0, help_text="The cursor is due when the feed reaches it.")
+    opening_timestamp = models.BigIntegerField(default=0, help_text="Later opening prices have not been processed.")
+    next_close_timestamp = models.BigIntegerField(help_text="The cursor is due when the feed reaches it.")
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["progress", "timeframe"], name="candle_cursor_unique")]
@@ -125,8 +129,8 @@ class Position(BaseModel):
     exit_price = models.FloatField(null=True, blank=True, help_text="The average over the exited quantity.")
     # Price x quantity of what was closed by orders that are not exits of `entry_order`.
     external_exit_value = models.FloatField(default=0)
-    # The time of the first of consecutive reads in which the broker held less than the open quantity.
-    shortfall_since = models.DateTimeField(null=True, blank=True)
+    # From this time, a read in which the broker still holds less than the open quantity reduces the position.
+    shortfall_confirms_at = models.DateTimeField(null=True, blank=True)
     closed_at = models.DateTimeField(null=True, blank=True)
     exit_reason = models.CharField(choices=SignalReason, blank=True, help_text="Blank if no alert closed it.")
     gross_pnl = models.FloatField(default=0, help_text="Of the exited quantity.")

@@ -13,9 +13,10 @@ from apps.deployments.validity import compute_expiry
 from apps.market.calendars import get_calendars
 from apps.market.futures import resolve_contracts
 from apps.market.models import Instrument
+from apps.market.quotes import QuoteState, get_market_states
 from apps.orders.models import IS_STOP_LOSS, IS_WORKING, WORKING_STATUSES, Order
 from apps.strategies.selectors import get_strategy
-from engine.markets import Exchange
+from engine.markets import EXCHANGE_BY_SEGMENT, Exchange, Segment
 
 
 def get_deployment(user: User, deployment_id: UUID) -> Deployment:
@@ -54,6 +55,12 @@ def select_working_entries() -> QuerySet[Signal]:
 
 def select_working_stops() -> QuerySet[Order]:
     return Order.objects.filter(IS_WORKING, IS_STOP_LOSS).select_related("instrument")
+
+
+def list_segments(*states: QuoteState) -> list[Segment]:
+    """Return the segments whose exchange is in one of `states` now."""
+    market_states = get_market_states()
+    return [segment for segment, exchange in EXCHANGE_BY_SEGMENT.items() if market_states[exchange] in states]
 
 
 def count_active_deployments(user_id: UUID) -> int:

@@ -42,4 +42,4 @@ def record_exit(position: Position, *, exited_quantity: int, exit_price: float, 
     quantity = min(exited_quantity, position.quantity)
     position.gross_pnl, position.charges = compute_result(position, quantity, exit_price, exit_time)
     position.closed_at = None if position.open_quantity else exit_time
-    position.shortfall_since = None
+    position.shortfall_confirms_at = None

@@ -79,8 +79,24 @@ def read_working_quantity(order: Order, reader: BrokerReader) -> int:
 def read_held_quantity(
     reader: BrokerReader, *, broker: Broker, instrument: Instrument, product: HoldingMode, entry_side: Side
 ) -> int:
+    positions = reader.list_positions()
+    holdings = reader.list_holdings() if is_delivery(instrument, product) else []
+    return compute_held_quantity(
+        positions, holdings, broker=broker, instrument=instrument, product=product, entry_side=entry_side
+    )
+
+
+def compute_held_quantity(
+    positions: Sequence[BrokerPosition],
+    holdings: Sequence[BrokerHolding],
+    *,
+    broker: Broker,
+    instrument: Instrument,
+    product: HoldingMode,
+    entry_side: Side,
+) -> int:
     """Return the size of the broker's position on `entry_side`, or 0 if it is flat or on the other side."""
-    positions = filter_rows(reader.list_positions(), broker, instrument)
+    positions = filter_rows(positions, broker, instrument)
     net_quantity = sum(
         row.quantity for row in positions if (row.product, row.instrument.exchange) == (product, instrument.exchange)
     )
@@ -89,7 +105,7 @@ def read_held_quantity(
     # A negative delivery position is a sale of holdings and not a short. `sellable_quantity` already excludes it.
     if entry_side == Side.SELL:
         return 0
-    holdings = filter_rows(reader.list_holdings(), broker, instrument)
+    holdings = filter_rows(holdings, broker, instrument)
     return max(net_quantity, 0) + sum(holding.sellable_quantity for holding in holdings)
 
 
