@@ -13,11 +13,13 @@ export {
   useBrokerHeaders,
   useBrokers,
 } from './brokers';
+export { DEPLOYMENTS_KEY, useDeploymentQueryOptions, useDeployments, useDeploymentSummary } from './deployments';
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { PLAN_QUERY_KEY, usePlan } from './plan';
 export { useBackgroundConnection, useRequestPushPermission } from './pushHooks';
 export { PERSISTED_QUERY } from './queryPersistence';
+export { getStrategyKey, getStrategyQueryOptions } from './strategies';
 export { useInvalidateOnMessage } from './useInvalidateOnMessage';
 export { useLiveQuote } from './useLiveQuote';
 export { useLiveQuotes } from './useLiveQuotes';

@@ -4,6 +4,7 @@ import { alertRoutes } from '../features/alerts/routes';
 import { authRoutes } from '../features/auth/routes';
 import { backtestRoutes } from '../features/backtests/routes';
 import { brokerRoutes } from '../features/brokers/routes';
+import { deploymentRoutes } from '../features/deployments/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { portfolioRoutes } from '../features/portfolio/routes';
 import { scannerRoutes } from '../features/scanners/routes';
@@ -16,6 +17,7 @@ export const FEATURES: FeatureRoutes[] = [
   authRoutes,
   backtestRoutes,
   brokerRoutes,
+  deploymentRoutes,
   orderRoutes,
   portfolioRoutes,
   scannerRoutes,

@@ -1,5 +1,5 @@
 export type { ChartData } from './chartData';
 
-export { applyQuote } from './chartData';
+export { LiveChart } from './LiveChart';
 export { getRefreshDelay } from './refreshDelay';
 export { useChartData } from './useChartData';

@@ -1,28 +1,10 @@
 import type { Schemas } from '../../api';
 
-import {
-  formatCompactMoney,
-  formatCount,
-  formatDate,
-  formatDateTime,
-  formatMoney,
-  formatNumber,
-  formatPercent,
-} from '../../ui';
+import { formatCompactMoney, formatCount, formatDate, formatMoney, formatNumber, formatPercent } from '../../ui';
 
 const SMALL_AMOUNT_LIMIT = 100;
 
 export const NO_VALUE = '–';
-
-export const EXIT_REASON_LABELS: Record<Schemas['BacktestTrade']['exit_reason'], string> = {
-  exit_condition: 'Exit condition',
-  stop_loss: 'Stop-loss',
-  trailing_stop: 'Trailing stop',
-  target: 'Target',
-  square_off: 'Square-off',
-  contract_roll: 'Contract roll',
-  range_end: 'End of backtest',
-};
 
 export function formatDateRange(start: string, end: string): string {
   return `${formatDate(start)} to ${formatDate(end)}`;
@@ -31,11 +13,6 @@ export function formatDateRange(start: string, end: string): string {
 /** The dates that had candles, which can be fewer than the dates chosen. */
 export function formatCoveredRange(summary: Schemas['BacktestSummary']): string {
   return formatDateRange(summary.first_candle_time, summary.last_candle_time);
-}
-
-/** A 1D candle has a date but no meaningful time. */
-export function formatCandleTime(time: string, timeframe: Schemas['Backtest']['timeframe']): string {
-  return timeframe === '1D' ? formatDate(time) : formatDateTime(time);
 }
 
 export function formatWinRate({ win_rate_pct }: Schemas['TradeMetrics']): string {

@@ -6,9 +6,9 @@ import { faBriefcase } from '@fortawesome/free-solid-svg-icons/faBriefcase';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { useNavigation } from '@react-navigation/native';
 
+import { PnlSummary } from '../../editors/trading/PnlSummary';
 import { Banner, EmptyState, formatCompactMoney, formatPercent, QueryList, SignedText } from '../../ui';
 import { BrokerPositionRow } from './BrokerPositionRow';
-import { PnlSummary } from './PnlSummary';
 import { listBrokerPositions } from './positions';
 import { useLiveTotals } from './useLiveTotals';
 

@@ -2,20 +2,10 @@ import type { Schemas } from '../../api';
 import type { QueryState } from '../../ui';
 
 import { faFlask } from '@fortawesome/free-solid-svg-icons/faFlask';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useApi } from '../../api';
-import {
-  EmptyState,
-  formatCompactMoney,
-  formatSigned,
-  QueryList,
-  showErrorToast,
-  showToast,
-  SignedText,
-  useConfirm,
-} from '../../ui';
-import { PnlSummary } from './PnlSummary';
+import { PnlSummary } from '../../editors/trading/PnlSummary';
+import { usePaperExit } from '../../editors/trading/usePaperExit';
+import { EmptyState, formatCompactMoney, QueryList, SignedText } from '../../ui';
 import { PositionRow } from './PositionRow';
 import { PAPER_PORTFOLIO_KEY } from './queries';
 import { useLiveTotals } from './useLiveTotals';
@@ -67,30 +57,6 @@ interface PaperPositionRowProps {
 }
 
 function PaperPositionRow({ position }: PaperPositionRowProps) {
-  const api = useApi();
-  const confirm = useConfirm();
-  const queryClient = useQueryClient();
-  const exit = useMutation({
-    mutationFn: () =>
-      api.post('/portfolio/paper/{position_id}/exit', { params: { path: { position_id: position.id } } }),
-    onSuccess: ({ pnl }) => showToast(`Paper position closed: ${formatSigned(pnl)} after charges`, 'success'),
-    onError: showErrorToast,
-    onSettled: () => queryClient.invalidateQueries({ queryKey: PAPER_PORTFOLIO_KEY }),
-  });
-
-  async function confirmExit() {
-    const isConfirmed = await confirm({
-      title: `Exit ${position.symbol}?`,
-      message: 'This paper position closes at the live price. Nothing is sent to your broker.',
-      confirmLabel: 'Exit position',
-    });
-    if (isConfirmed) exit.mutate();
-  }
-
-  return (
-    <PositionRow
-      position={position}
-      exitButton={{ onPress: confirmExit, isDisabled: exit.isPending, requiresConnection: true }}
-    />
-  );
+  const exitButton = usePaperExit({ positionId: position.id, symbol: position.symbol, queryKey: PAPER_PORTFOLIO_KEY });
+  return <PositionRow position={position} exitButton={exitButton} />;
 }

@@ -4,7 +4,9 @@ import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
 import { useNavigation } from '@react-navigation/native';
 
 import { flattenPages } from '../../api';
+import { summarizeSymbols } from '../../editors/trading/labels';
 import { Button, EmptyState, EqualColumns, QueryList, Screen } from '../../ui';
+import { DeploymentsRow } from './DeploymentsRow';
 import { useStrategies } from './queries';
 import { StrategyRow } from './StrategyRow';
 
@@ -30,6 +32,7 @@ export function StrategiesScreen() {
       }
     >
       <QueryList
+        ListHeaderComponent={<DeploymentsRow />}
         query={query}
         items={strategies}
         keyExtractor={({ id }) => id}
@@ -57,8 +60,4 @@ export function StrategiesScreen() {
       />
     </Screen>
   );
-}
-
-function summarizeSymbols([firstSymbol, ...otherSymbols]: string[]): string | undefined {
-  return otherSymbols.length > 0 ? `${firstSymbol} +${otherSymbols.length}` : firstSymbol;
 }

@@ -3,15 +3,18 @@ import type { Schemas } from '../../api';
 
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, flattenPages, PERSISTED_QUERY, useApi } from '../../api';
+import {
+  CURSOR_PAGINATION,
+  flattenPages,
+  getStrategyKey,
+  getStrategyQueryOptions,
+  PERSISTED_QUERY,
+  useApi,
+} from '../../api';
 
 export type Strategy = Schemas['Strategy'];
 
 const LIST_KEY = ['strategies', 'list'];
-
-function getStrategyKey(strategyId: string) {
-  return ['strategies', 'detail', strategyId];
-}
 
 function getParams(strategyId: string) {
   return { path: { strategy_id: strategyId } };
@@ -32,11 +35,9 @@ export function useStrategy(strategyId: string) {
   const api = useApi();
   const list = useQueryClient().getQueryState<InfiniteData<Schemas['PaginatedStrategyList']>>(LIST_KEY);
   return useQuery({
-    queryKey: getStrategyKey(strategyId),
-    queryFn: ({ signal }) => api.get('/strategies/{strategy_id}', { params: getParams(strategyId), signal }),
+    ...getStrategyQueryOptions(api, strategyId),
     initialData: () => flattenPages(list?.data).find(({ id }) => id === strategyId),
     initialDataUpdatedAt: list?.dataUpdatedAt,
-    ...PERSISTED_QUERY,
   });
 }
 

@@ -7,12 +7,11 @@ import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useChartData } from '../../editors/chart';
+import { LiveChart, useChartData } from '../../editors/chart';
 import { IndicatorSheet } from '../../editors/indicators/IndicatorSheet';
 import { useIsOnline } from '../../state/connection';
 import { createPreferenceHook } from '../../state/preferences';
 import { Banner, Button, Chip, QueryView, Row, showToast, SPACING } from '../../ui';
-import { LiveChart } from './LiveChart';
 
 const MAX_INDICATOR_COUNT = 5;
 const MIN_CHART_HEIGHT = 272;

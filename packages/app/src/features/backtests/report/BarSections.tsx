@@ -1,8 +1,8 @@
 import type { Schemas } from '../../../api';
 import type { ColorName } from '../../../ui';
 
+import { EXIT_REASON_LABELS } from '../../../editors/trading/labels';
 import { Column, formatCount, getSignColor, ProgressBar, Row, SignedText, Text } from '../../../ui';
-import { EXIT_REASON_LABELS } from '../formatting';
 import { Section } from './Section';
 
 interface BuyAndHoldComparisonProps {

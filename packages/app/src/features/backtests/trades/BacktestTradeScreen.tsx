@@ -1,6 +1,7 @@
 import type { Schemas } from '../../../api';
 import type { ScreenProps } from '../../../ui';
 
+import { EXIT_REASON_LABELS, formatCandleTime } from '../../../editors/trading/labels';
 import {
   Badge,
   Button,
@@ -17,7 +18,6 @@ import {
   StatGrid,
   Text,
 } from '../../../ui';
-import { EXIT_REASON_LABELS, formatCandleTime } from '../formatting';
 import { useTradeReport } from '../queries';
 import { Costs } from '../report/Costs';
 import { TradeChart } from './TradeChart';

@@ -3,8 +3,8 @@ import type { Schemas } from '../../../api';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
+import { EXIT_REASON_LABELS, formatCandleTime } from '../../../editors/trading/labels';
 import { formatNumber, formatPrice, ListRow, SignedText, Text } from '../../../ui';
-import { EXIT_REASON_LABELS, formatCandleTime } from '../formatting';
 
 interface TradeRowProps {
   rowId: string;

@@ -1,6 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import type { Schemas } from '../../../api';
-import type { OrderValues } from './orderValues';
+import type { OrderEntryParams, OrderValues } from './orderValues';
 
 import { BROKER_NAMES } from '../../../api';
 import { SIDE_APPEARANCES, SIDE_OPTIONS } from '../../../editors/rules/labels';
@@ -29,10 +29,12 @@ interface OrderFieldsProps {
   values: OrderValues;
   preview: Schemas['OrderPreview'] | undefined;
   linkedBrokers: Schemas['PartnerBroker'][];
-  isExit: boolean | undefined;
+  params: OrderEntryParams;
 }
 
-export function OrderFields({ form, values, preview, linkedBrokers, isExit }: OrderFieldsProps) {
+export function OrderFields({ form, values, preview, linkedBrokers, params }: OrderFieldsProps) {
+  const { isExit } = params;
+  const hasFixedTerms = isExit || params.signalId !== undefined;
   const { control } = form;
   const instrument = preview?.instrument;
   const isFuture = instrument !== undefined && instrument.segment !== 'equity';
@@ -46,10 +48,10 @@ export function OrderFields({ form, values, preview, linkedBrokers, isExit }: Or
 
   return (
     <>
-      {isExit ? (
+      {hasFixedTerms ? (
         <Row>
           <Badge {...SIDE_APPEARANCES[values.side]} />
-          <Text>{`${formatProduct(values.product, instrument?.segment)} position at ${BROKER_NAMES[values.broker]}`}</Text>
+          <Text>{`${formatProduct(values.product, instrument?.segment)} ${isExit ? 'position' : 'order'} at ${BROKER_NAMES[values.broker]}`}</Text>
         </Row>
       ) : (
         <FormField control={control} name="side">
@@ -79,7 +81,7 @@ export function OrderFields({ form, values, preview, linkedBrokers, isExit }: Or
         )}
       </EqualColumns>
       <EqualColumns>
-        {!isExit && (
+        {!hasFixedTerms && (
           <FormField control={control} name="product">
             {({ value, onChange }) => (
               <SegmentedField label="Product" options={productOptions} value={value} onChange={onChange} />

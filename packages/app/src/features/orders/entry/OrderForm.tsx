@@ -62,8 +62,8 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
   const submitForm = form.handleSubmit((validValues) =>
     submission.mutate(buildOrderTerms(params, validValues, symbol), {
       onSuccess({ id, status }) {
-        if (status !== 'rejected')
-          leave(() => navigation.dispatch(StackActions.replace('OrderDetail', { orderId: id })));
+        const action = params.signalId ? StackActions.pop() : StackActions.replace('OrderDetail', { orderId: id });
+        if (status !== 'rejected') leave(() => navigation.dispatch(action));
       },
       onError(error) {
         if (hasErrorCode(error, 'validation_error')) showServerErrors(form, error);
@@ -93,13 +93,7 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
       }
     >
       <Column isPadded gap="md">
-        <OrderFields
-          form={form}
-          values={values}
-          preview={preview.data}
-          linkedBrokers={linkedBrokers}
-          isExit={params.isExit}
-        />
+        <OrderFields form={form} values={values} preview={preview.data} linkedBrokers={linkedBrokers} params={params} />
       </Column>
       {usesSizing && preview.data && (
         <>

@@ -26,7 +26,16 @@ export function OrderNotice({ submission: { error, data: order }, preview, onOpe
       />
     );
   }
-  if (hasErrorCode(error, 'order_already_submitted', 'order_unconfirmed', 'exit_in_progress', 'stop_loss_open')) {
+  if (
+    hasErrorCode(
+      error,
+      'order_already_submitted',
+      'order_unconfirmed',
+      'signal_already_executed',
+      'exit_in_progress',
+      'stop_loss_open',
+    )
+  ) {
     return <Banner message={error.message} action={orderBookAction} />;
   }
   if (!isOnline) return null;

@@ -11,6 +11,8 @@ export interface OrderEntryParams
   extends Pick<OrderDraft, 'symbol' | 'side'>, Partial<Pick<OrderDraft, 'quantity' | 'product' | 'broker' | 'source'>> {
   /** Fixes the side, product and broker. The server reduces the quantity to the position at the broker. */
   isExit?: boolean;
+  /** The alert that this order executes. Fixes the side and product, and returns to the alert after the order. */
+  signalId?: string;
 }
 
 export interface OrderValues extends Pick<OrderDraft, 'side' | 'quantity' | 'order_type' | 'product' | 'broker'> {

@@ -1,11 +1,11 @@
 import type { Order } from '../queries';
 import type { OrderDraft, OrderTerms } from './orderValues';
 
-import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { hasErrorCode, isBrokerLinkError } from '../../../api';
+import { hasErrorCode } from '../../../api';
+import { useBrokerErrorRedirect } from '../../../editors/trading/useBrokerErrorRedirect';
 import { generateUniqueId } from '../../../services/uniqueId';
 import { getOrderKey } from '../queries';
 
@@ -17,7 +17,7 @@ export type OrderSubmission = ReturnType<typeof useOrderSubmission>;
  * order. Only a rejection, which proves that the key's order will never fill, starts a new key.
  */
 export function useOrderSubmission(sendOrder: OrderSender) {
-  const navigation = useNavigation();
+  const redirectOnBrokerError = useBrokerErrorRedirect();
   const queryClient = useQueryClient();
   const [idempotencyKey, setIdempotencyKey] = useState(generateUniqueId);
 
@@ -27,11 +27,7 @@ export function useOrderSubmission(sendOrder: OrderSender) {
       queryClient.setQueryData(getOrderKey(order.id), order);
       if (order.status === 'rejected') setIdempotencyKey(generateUniqueId());
     },
-    onError(error, { broker }) {
-      if (isBrokerLinkError(error)) navigation.navigate('BrokerLink', { broker });
-      if (hasErrorCode(error, 'holdings_authorisation_required'))
-        navigation.navigate('HoldingsAuthorisation', { broker });
-    },
+    onError: (error, { broker }) => redirectOnBrokerError(error, broker),
   });
 }
 

@@ -1,3 +1,4 @@
+import type { Schemas } from '../../../api';
 import type { Strategy } from '../queries';
 
 import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
@@ -5,8 +6,10 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { flattenPages, useDeployments } from '../../../api';
+import { describeUnmonitoredPositions } from '../../../editors/deployments/labels';
 import { useIsOnline } from '../../../state/connection';
-import { IconButton, showErrorToast, showToast, useConfirm } from '../../../ui';
+import { formatCount, IconButton, showErrorToast, showToast, useConfirm } from '../../../ui';
 import { useDeleteStrategy, useDuplicateStrategy } from '../queries';
 
 interface HeaderActionsProps {
@@ -18,6 +21,7 @@ export function HeaderActions({ strategy }: HeaderActionsProps) {
   const confirm = useConfirm();
   const duplication = useDuplicateStrategy();
   const deletion = useDeleteStrategy();
+  const deployments = useDeployments({ strategy_id: strategy.id, is_monitoring: true });
   const isDisabled = !useIsOnline() || duplication.isPending || deletion.isPending;
 
   function duplicateStrategy() {
@@ -31,9 +35,12 @@ export function HeaderActions({ strategy }: HeaderActionsProps) {
   }
 
   async function deleteStrategy() {
+    // The confirmation must name the positions that are open now, so cached data is not enough.
+    const { data, error } = await deployments.refetch();
+    if (error) return showErrorToast(error);
     const isConfirmed = await confirm({
       title: `Delete ${strategy.name}?`,
-      message: 'Its deployments stop and its backtests are deleted. This cannot be undone.',
+      message: describeDeletion(flattenPages(data)),
       confirmLabel: 'Delete strategy',
       isDestructive: true,
     });
@@ -51,4 +58,18 @@ export function HeaderActions({ strategy }: HeaderActionsProps) {
       <IconButton icon={faTrashCan} label="Delete" isDisabled={isDisabled} onPress={deleteStrategy} />
     </>
   );
+}
+
+function describeDeletion(deployments: Schemas['Deployment'][]): string {
+  const counts = (['live', 'paper'] as const).flatMap((type) => {
+    const count = deployments.filter((deployment) => deployment.type === type).length;
+    return count > 0 ? formatCount(count, `${type} deployment`) : [];
+  });
+  return [
+    counts.length > 0 && `This stops ${counts.join(' and ')}.`,
+    describeUnmonitoredPositions(deployments.flatMap((deployment) => deployment.open_positions)),
+    'Its backtests are deleted too. This cannot be undone.',
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }

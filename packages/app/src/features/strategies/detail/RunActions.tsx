@@ -2,7 +2,8 @@ import type { Strategy } from '../queries';
 
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../../ui';
+import { DEPLOY_LABELS } from '../../../editors/deployments/labels';
+import { Button, EqualColumns } from '../../../ui';
 
 interface RunActionsProps {
   strategy: Strategy;
@@ -12,10 +13,23 @@ interface RunActionsProps {
 export function RunActions({ strategy }: RunActionsProps) {
   const navigation = useNavigation();
   return (
-    <Button
-      label="Backtest"
-      requiresConnection
-      onPress={() => navigation.navigate('BacktestSetup', { strategyId: strategy.id })}
-    />
+    <>
+      <Button
+        label="Backtest"
+        requiresConnection
+        onPress={() => navigation.navigate('BacktestSetup', { strategyId: strategy.id })}
+      />
+      <EqualColumns>
+        {(['paper', 'live'] as const).map((type) => (
+          <Button
+            key={type}
+            variant="secondary"
+            label={DEPLOY_LABELS[type]}
+            requiresConnection
+            onPress={() => navigation.navigate('Deploy', { strategyId: strategy.id, type })}
+          />
+        ))}
+      </EqualColumns>
+    </>
   );
 }

@@ -1,21 +1,22 @@
-import type { ChartCandle } from '@niyam/chart';
-import type { ChartData } from '../../editors/chart';
+import type { CandleChartProps, ChartCandle } from '@niyam/chart';
+import type { ChartData } from './chartData';
 
 import { CandleChart } from '@niyam/chart';
 import { useMemo, useState } from 'react';
 
 import { useLiveQuote } from '../../api';
-import { applyQuote } from '../../editors/chart';
 import { useColors } from '../../ui';
+import { applyQuote } from './chartData';
 
-interface LiveChartProps {
+interface LiveChartProps extends Pick<
+  CandleChartProps,
+  'height' | 'levels' | 'markers' | 'focusRange' | 'onReachStart'
+> {
   symbol: string;
   data: ChartData;
-  height: number;
-  onReachStart: () => void;
 }
 
-export function LiveChart({ symbol, data, height, onReachStart }: LiveChartProps) {
+export function LiveChart({ symbol, data, ...chartProps }: LiveChartProps) {
   const colors = useColors();
   const formingCandle = useFormingCandle(symbol, data.formingCandle);
   const candles = useMemo(() => data.candles.concat(formingCandle ?? []), [data.candles, formingCandle]);
@@ -25,8 +26,7 @@ export function LiveChart({ symbol, data, height, onReachStart }: LiveChartProps
       indicators={data.indicators}
       priceDecimals={data.priceDecimals}
       colors={colors}
-      height={height}
-      onReachStart={onReachStart}
+      {...chartProps}
     />
   );
 }
