@@ -14,7 +14,7 @@ export function PushPermissionBanner() {
   return (
     <Banner
       icon={faBellSlash}
-      message="Notifications are off. Alerts only appear in-app."
+      message={'Notifications are off.\nAlerts only appear in-app.'}
       action={{ label: 'Turn on', onPress: enableNotifications }}
     />
   );

@@ -13,9 +13,10 @@ export const DEPLOY_LABELS = { live: 'Deploy Live', paper: 'Paper Trade' };
 /** Names the positions that stay open when their deployments stop. Returns undefined if there are none. */
 export function describeUnmonitoredPositions(positions: Schemas['DeploymentPosition'][]): string | undefined {
   if (positions.length === 0) return undefined;
-  const lines = positions.map(({ instrument, open_quantity, broker }) => {
+  const lines = positions.map(({ instrument, open_quantity, broker, stop_order }) => {
     const account = broker ? `at ${BROKER_NAMES[broker]}` : 'on paper';
-    return `• ${instrument.symbol}: ${formatQuantity(open_quantity, instrument.segment)} ${account}`;
+    const note = stop_order ? ', where its stop-loss order stays' : '';
+    return `• ${instrument.symbol}: ${formatQuantity(open_quantity, instrument.segment)} ${account}${note}`;
   });
   return `Still open:\n${lines.join('\n')}\n\nMonitoring ends, so no stop-loss, target or exit alert will come. Exit from Portfolio yourself.`;
 }

@@ -1,9 +1,11 @@
+import type { Schemas } from '../../api';
 import type { ColorName } from '../../ui';
 import type { Deployment, Position, Signal } from './queries';
 
 import { EXIT_REASON_LABELS, formatQuantity } from '../../editors/trading/labels';
-import { formatCount, formatPrice, formatRecentTime } from '../../ui';
+import { formatCount, formatNumber, formatPrice, formatRecentTime } from '../../ui';
 
+const MAX_DECIMAL_COUNT = 6;
 const MINUTE_SECONDS = 60;
 const HOUR_SECONDS = 60 * MINUTE_SECONDS;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
@@ -42,4 +44,18 @@ export function formatAge(seconds: number): string {
 /** 4:05 */
 export function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / MINUTE_SECONDS)}:${String(seconds % MINUTE_SECONDS).padStart(2, '0')}`;
+}
+
+/** Formats both sides of a condition, with as many decimals as it takes to tell unequal values apart. */
+export function formatOperands(condition: Schemas['ConditionResult'], minDecimalCount: number) {
+  const { left_label, left_value, right_label, right_value } = condition;
+  let decimalCount = minDecimalCount;
+  const formatValue = (value: number | null) => (value === null ? 'no value' : formatNumber(value, decimalCount));
+  const isAmbiguous = () => left_value !== right_value && formatValue(left_value) === formatValue(right_value);
+  while (decimalCount < MAX_DECIMAL_COUNT && isAmbiguous()) decimalCount++;
+
+  const left = { label: left_label, value: formatValue(left_value) };
+  if (right_label === null) return [left];
+  // The label of a constant is the number itself.
+  return [left, { label: /[a-z]/i.test(right_label) ? right_label : 'Level', value: formatValue(right_value) }];
 }

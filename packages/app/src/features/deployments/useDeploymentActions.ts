@@ -1,8 +1,8 @@
 import type { Deployment } from './queries';
 
-import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
-import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
-import { faStop } from '@fortawesome/free-solid-svg-icons/faStop';
+import { faCirclePause } from '@fortawesome/free-solid-svg-icons/faCirclePause';
+import { faCirclePlay } from '@fortawesome/free-solid-svg-icons/faCirclePlay';
+import { faCircleStop } from '@fortawesome/free-solid-svg-icons/faCircleStop';
 
 import { useApi } from '../../api';
 import { describeUnmonitoredPositions } from '../../editors/deployments/labels';
@@ -11,9 +11,9 @@ import { showErrorToast, showToast, useConfirm } from '../../ui';
 import { useDeploymentMutation } from './queries';
 
 const ACTIONS = {
-  pause: { label: 'Pause', icon: faPause, successMessage: 'Paused. Exit alerts continue for open positions.' },
-  resume: { label: 'Resume', icon: faPlay, successMessage: 'Deployment resumed' },
-  stop: { label: 'Stop', icon: faStop, successMessage: 'Deployment stopped' },
+  pause: { label: 'Pause', icon: faCirclePause, successMessage: 'Paused. Exit alerts continue for open positions.' },
+  resume: { label: 'Resume', icon: faCirclePlay, successMessage: 'Deployment resumed' },
+  stop: { label: 'Stop', icon: faCircleStop, successMessage: 'Deployment stopped' },
 };
 
 type ActionName = keyof typeof ACTIONS;
