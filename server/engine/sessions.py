@@ -1,13 +1,12 @@
 """Groups a candle series by trading session."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 
 import numpy as np
 
 from engine.arrays import IntArray
 from engine.calendar import TradingCalendar
-from engine.ist import EPOCH_DATE, to_date, to_day_numbers, to_midnight_timestamps, to_timestamp
+from engine.ist import to_date, to_day_numbers, to_midnight_timestamps, to_timestamp
 from engine.timeframes import Timeframe
 
 
@@ -33,10 +32,8 @@ def index_sessions(timestamps: IntArray, calendar: TradingCalendar) -> SessionIn
     day_numbers = np.arange(first_day_number, last_day_number + 2)
     boundaries = np.searchsorted(timestamps, to_midnight_timestamps(day_numbers))
     has_candles = boundaries[:-1] < boundaries[1:]
-    sessions = [
-        calendar.get_candle_session(EPOCH_DATE + timedelta(day_number))
-        for day_number in day_numbers[:-1][has_candles].tolist()
-    ]
+    days = day_numbers[:-1][has_candles].astype("datetime64[D]").tolist()
+    sessions = [calendar.get_candle_session(day) for day in days]
     return SessionIndex(
         start_indexes=boundaries[:-1][has_candles],
         end_indexes=boundaries[1:][has_candles],

@@ -2,7 +2,6 @@
 
 from contextlib import suppress
 from dataclasses import dataclass
-from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
@@ -12,7 +11,7 @@ from rest_framework_simplejwt.tokens import Token
 from apps.accounts.errors import AccountDisabledError, SessionEndedError
 from apps.accounts.models import DeviceSession, User
 from apps.accounts.tokens import AccessToken, RefreshToken
-from apps.common.websocket import send_group_event
+from apps.common.websocket import close_session_connections
 
 SESSION_ID_CLAIM = "session_id"
 GENERATION_CLAIM = "generation"
@@ -60,12 +59,8 @@ def revoke_refresh_token(encoded_refresh_token: str) -> None:
 @transaction.atomic
 def revoke_session(session: DeviceSession) -> None:
     """Invalidate the session's tokens and close its WebSocket."""
-    send_group_event(get_session_group_name(session.id), {"type": "end.session"})
+    close_session_connections(session.id)
     session.delete()
-
-
-def get_session_group_name(session_id: UUID) -> str:
-    return f"session.{session_id}"
 
 
 def issue_tokens(session: DeviceSession, *, generation: int, is_new_user: bool = False) -> SessionTokens:

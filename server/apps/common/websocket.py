@@ -4,20 +4,17 @@ Each app declares its messages in `messages.py`, with `type = MessageTypeField("
 them as the unions `ServerMessage` and `ClientMessage`.
 """
 
-import asyncio
 import json
 from collections.abc import Iterable
 from uuid import UUID
 
-from asgiref.sync import async_to_sync
-from channels.layers import get_channel_layer
 from django.db import transaction
 from rest_framework import serializers
 from rest_framework.utils.encoders import JSONEncoder
 
-MAX_CONCURRENT_SENDS = 20
+from apps.common.redis import get_channel_name, get_redis_client
 
-GroupEvent = tuple[str, dict[str, str]]
+MESSAGES_TOPIC = "messages"
 
 
 class MessageTypeField(serializers.ChoiceField):
@@ -42,10 +39,6 @@ class ClientMessage(serializers.Serializer):
     """Base class of the messages from the app to the server."""
 
 
-def get_user_group_name(user_id: UUID) -> str:
-    return f"user.{user_id}"
-
-
 def send_user_message(user_id: UUID, message: ServerMessage) -> None:
     """Send `message` to the user's connected devices after the current transaction commits.
 
@@ -55,25 +48,19 @@ def send_user_message(user_id: UUID, message: ServerMessage) -> None:
 
 
 def send_user_messages(messages: Iterable[tuple[UUID, ServerMessage]]) -> None:
-    """The bulk form of `send_user_message`: all the messages share one event loop and its Redis connections."""
-    send_group_events(
-        [
-            (get_user_group_name(user_id), {"type": "forward.message", "text": message.render_json()})
-            for user_id, message in messages
-        ]
-    )
+    """The bulk form of `send_user_message`, which costs one Redis command."""
+    publish_on_commit([(str(user_id), message.render_json()) for user_id, message in messages])
 
 
-def send_group_event(group_name: str, event: dict[str, str]) -> None:
-    send_group_events([(group_name, event)])
+def close_session_connections(session_id: UUID) -> None:
+    publish_on_commit([(str(session_id), None)])
 
 
-def send_group_events(group_events: list[GroupEvent]) -> None:
-    async def send_events() -> None:
-        channel_layer = get_channel_layer()
-        for index in range(0, len(group_events), MAX_CONCURRENT_SENDS):
-            batch = group_events[index : index + MAX_CONCURRENT_SENDS]
-            await asyncio.gather(*(channel_layer.group_send(group_name, event) for group_name, event in batch))
+def publish_on_commit(texts: list[tuple[str, str | None]]) -> None:
+    """Publish pairs of a user or session id and a text. A text of None closes the recipient's connections."""
 
-    if group_events:
-        transaction.on_commit(lambda: async_to_sync(send_events)(), robust=True)
+    def publish_texts() -> None:
+        get_redis_client().publish(get_channel_name(MESSAGES_TOPIC), json.dumps(texts))
+
+    if texts:
+        transaction.on_commit(publish_texts, robust=True)

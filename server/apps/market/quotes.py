@@ -11,7 +11,7 @@ from typing import cast
 from django.conf import settings
 from redis import RedisError
 
-from apps.common.redis import get_redis_client
+from apps.common.redis import get_channel_name, get_redis_client
 from apps.market.calendars import get_calendars
 from apps.market.candles.reading import CandlesByTimeframe, load_latest_candles
 from apps.market.events import quotes_published
@@ -58,8 +58,7 @@ def publish_quotes(quotes: Collection[Quote]) -> None:
 
 
 def get_quotes_channel() -> str:
-    """Return the pub/sub channel of quotes. Channels span a Redis server, so the name includes the database."""
-    return f"{QUOTES_KEY}:{get_redis_client().get_connection_kwargs().get('db', 0)}"
+    return get_channel_name(QUOTES_KEY)
 
 
 def encode_quotes(quotes: Iterable[Quote]) -> str:

@@ -18,7 +18,6 @@ class PushService(Protocol):
 
 class WebSocketPushService:
     def send_notifications(self, notifications: Sequence[Notification]) -> None:
-        # A user's notifications share a message, because the channel layer drops messages past its capacity.
         notifications_by_user_id: defaultdict[UUID, list[Notification]] = defaultdict(list)
         for notification in notifications:
             notifications_by_user_id[notification.user_id].append(notification)

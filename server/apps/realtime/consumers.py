@@ -1,6 +1,6 @@
 import asyncio
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager, closing
+from collections.abc import AsyncIterator, Coroutine
+from contextlib import AsyncExitStack, asynccontextmanager, closing
 from io import BytesIO
 from typing import Any
 
@@ -10,15 +10,15 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from rest_framework.exceptions import ParseError, Throttled, ValidationError
 
 from apps.accounts.errors import SessionEndedError
-from apps.accounts.sessions import authenticate_access_token, get_session_group_name
+from apps.accounts.sessions import authenticate_access_token
 from apps.common.errors import OUTAGE_ERRORS
 from apps.common.parsers import JSONParser
 from apps.common.throttling import count_request, get_address_identity
 from apps.common.validation import validate_input
-from apps.common.websocket import get_user_group_name
 from apps.notifications.messages import AcknowledgeNotificationsMessage, NotificationsMessage
 from apps.notifications.selectors import get_missed_notifications
 from apps.notifications.services import acknowledge_notifications
+from apps.realtime.message_hub import Interruption, MessageQueue, message_hub
 from apps.realtime.messages import AuthenticatedMessage, AuthenticateMessage, PongMessage, SubscribeQuotesMessage
 from apps.realtime.quote_subscription import QuoteSubscription
 
@@ -42,19 +42,21 @@ class AppConsumer(AsyncWebsocketConsumer):
     is_closing = False
 
     async def __call__(self, *args: Any) -> None:
-        # Channels does not call `disconnect` when the consumer ends with an error, such as a Redis outage.
-        with closing(QuoteSubscription(self.send)) as self.quote_subscription:
+        # Channels does not call `disconnect` when the consumer ends with an error.
+        async with AsyncExitStack() as self.resources:
+            self.quote_subscription = self.resources.enter_context(closing(QuoteSubscription(self.send)))
             await super().__call__(*args)
 
+    def start_task(self, coroutine: Coroutine[None, None, None]) -> None:
+        """Run `coroutine` until it ends or the connection does."""
+        self.resources.callback(asyncio.create_task(coroutine).cancel)
+
     async def connect(self) -> None:
-        self.authentication_timer = asyncio.create_task(self.close_after_authentication_timeout())
+        self.start_task(self.enforce_authentication_timeout())
         await self.accept()
         async with self.close_on_error():
             client_address, _port = self.scope.get("client") or ("", 0)
             await enforce_rate("WEBSOCKET_CONNECTION_RATE", get_address_identity(client_address))
-
-    async def disconnect(self, code: int) -> None:
-        self.authentication_timer.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.is_closing:
@@ -90,7 +92,6 @@ class AppConsumer(AsyncWebsocketConsumer):
             case _ if not self.is_authenticated:
                 await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
             case {"type": "ping"}:
-                await self.join_groups()
                 await self.send(PongMessage({}).render_json())
             case {"type": "subscribe_quotes"}:
                 self.quote_subscription.set_symbols(validate_input(SubscribeQuotesMessage, message)["symbols"])
@@ -101,32 +102,27 @@ class AppConsumer(AsyncWebsocketConsumer):
 
     async def authenticate_connection(self, access_token: str) -> None:
         session = await database_sync_to_async(authenticate_access_token)(access_token)
-        self.authentication_timer.cancel()
         self.is_authenticated = True
         self.user_id = session.user_id
-        self.groups = [get_user_group_name(session.user_id), get_session_group_name(session.id)]
-        await self.join_groups()
+        queue = await self.resources.enter_async_context(message_hub.subscribe([session.user_id, session.id]))
         await self.send(AuthenticatedMessage({}).render_json())
-        # Read after joining the groups, so that a notification created in between is not missed.
+        # Read after subscribing, so that a notification created in between is not missed.
         if notifications := await database_sync_to_async(get_missed_notifications)(self.user_id):
             await self.send(NotificationsMessage({"notifications": notifications}).render_json())
+        self.start_task(self.forward_messages(queue))
 
     async def record_acknowledgement(self, message: dict[str, Any]) -> None:
         await database_sync_to_async(acknowledge_notifications)(
             user_id=self.user_id, notification_ids=message["notification_ids"], device_token=message["device_token"]
         )
 
-    async def join_groups(self) -> None:
-        """Add or renew the memberships, which expire after a day and do not survive a Redis restart."""
-        for group_name in self.groups:
-            await self.channel_layer.group_add(group_name, self.channel_name)
-
-    async def close_after_authentication_timeout(self) -> None:
+    async def enforce_authentication_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
+        if not self.is_authenticated:
+            await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
 
-    async def forward_message(self, event: dict[str, str]) -> None:
-        await self.send(event["text"])
-
-    async def end_session(self, event: dict[str, str]) -> None:
-        await self.close(CLOSE_CODE_NOT_AUTHENTICATED)
+    async def forward_messages(self, queue: MessageQueue) -> None:
+        """Send the queued texts until an interruption. The app then reconnects, and fetches what it has missed."""
+        while isinstance(item := await queue.get(), str):
+            await self.send(item)
+        await self.close(CLOSE_CODE_NOT_AUTHENTICATED if item is Interruption.SESSION_ENDED else CLOSE_CODE_UNAVAILABLE)

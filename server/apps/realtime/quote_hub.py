@@ -9,21 +9,19 @@ from datetime import date
 from typing import Any, NamedTuple
 
 from channels.db import database_sync_to_async
-from django.conf import settings
 from django.utils import timezone
-from redis.asyncio import Redis
 
 from apps.market.futures import resolve_contracts
 from apps.market.models import Instrument
 from apps.market.quotes import Quote, QuoteState, decode_quotes, get_market_states, get_quotes, get_quotes_channel
 from apps.market.serializers import QuoteSerializer
+from apps.realtime.redis_subscription import read_channel
 from engine.markets import Exchange
 
 logger = logging.getLogger(__name__)
 
 STATUS_POLL_INTERVAL_SECONDS = 2
 RETRY_DELAY_SECONDS = 2
-REDIS_HEALTH_CHECK_SECONDS = 10
 
 QuoteData = dict[str, Any]
 Listener = Callable[[QuoteData], None]
@@ -78,14 +76,10 @@ class QuoteHub:
         self._tasks = [asyncio.create_task(_repeat_step(step)) for step in (self._relay_ticks, self._load_topics)]
 
     async def _relay_ticks(self) -> None:
-        redis = Redis.from_url(settings.REDIS_URL, health_check_interval=REDIS_HEALTH_CHECK_SECONDS)
-        async with redis, redis.pubsub(ignore_subscribe_messages=True) as pubsub:
-            await pubsub.subscribe(get_quotes_channel())
-            while True:
-                if message := await pubsub.get_message(timeout=REDIS_HEALTH_CHECK_SECONDS):
-                    self._apply_ticks({quote.symbol: quote for quote in decode_quotes(message["data"])})
+        await read_channel(get_quotes_channel(), self._apply_ticks)
 
-    def _apply_ticks(self, tick_by_symbol: dict[str, Quote]) -> None:
+    def _apply_ticks(self, payload: bytes) -> None:
+        tick_by_symbol = {quote.symbol: quote for quote in decode_quotes(payload)}
         for symbol, topic in self._topics.items():
             if not topic.contract or not topic.status or not (tick := tick_by_symbol.get(topic.contract.symbol)):
                 continue

@@ -70,14 +70,6 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 REDIS_URL = env.str("REDIS_URL")
 CACHES = {"default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}}
-CHANNEL_LAYERS = {
-    "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # The layer blocks on Redis for 5 s, which redis-py's default timeout would turn into a dropped WebSocket.
-        # Its default pool of 100 fails when more phones than that reconnect at once.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1_000}]},
-    }
-}
 
 TIME_ZONE = "Asia/Kolkata"
 USE_I18N = False
