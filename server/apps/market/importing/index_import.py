@@ -9,8 +9,8 @@ from apps.market.models import SYMBOL_PATTERN, Instrument, MarketIndex
 
 FIELD_BY_COLUMN = {"company name": "name", "industry": "sector", "symbol": "symbol", "isin code": "isin"}
 PATTERN_BY_COLUMN = {
-    "company name": r".{1,200}",
-    "industry": r".{0,100}",
+    "company name": r"[^\x00-\x1f]{1,200}",
+    "industry": r"[^\x00-\x1f]{0,100}",
     "symbol": SYMBOL_PATTERN,
     "isin code": r"(?:[A-Z0-9]{12})?",
 }
@@ -32,7 +32,8 @@ def import_index(path: Path, index_name: str) -> IndexImport:
 
 
 def read_constituents(path: Path) -> list[dict[str, str]]:
-    table = read_table(path, FIELD_BY_COLUMN)
+    # Otherwise a non-breaking space would split one sector into two.
+    table = read_table(path, FIELD_BY_COLUMN).map(lambda cell: " ".join(cell.split()))
     table = table.loc[~find_empty_rows(table), list(FIELD_BY_COLUMN)].drop_duplicates()
     if table.empty:
         raise CandleDataError("no constituents")

@@ -9,10 +9,12 @@ from apps.market.importing.tables import refuse_invalid_cells
 from engine.ist import IST_OFFSET_SECONDS
 
 TIME_COLUMNS = ("timestamp", "datetime", "date", "time")
+MAX_YEAR = 2100
 EPOCH = pd.Timestamp(0, tz="UTC")
 UNIX_SECONDS_PATTERN = r"\d{9,10}"
-UNIX_MILLISECONDS_PATTERN = r"\d{12,13}"
-OFFSET_PATTERN = r":\d\d(?:\.\d+)?\s*(?:Z|[+-]\d\d(?::?\d\d)?)$"
+# Twelve digits that start with 1 or 2 are a date and time, such as 202401150915.
+UNIX_MILLISECONDS_PATTERN = r"[3-9]\d{11}|\d{13}"
+OFFSET_PATTERN = r"(?::\d\d|[T ]\d{2,6})(?:\.\d+)?\s*(?:Z|[+-]\d\d(?::?\d\d)?)$"
 YEAR_FIRST_PATTERN = r"\d{8}|\d{4}[-/.]\d\d?[-/.]\d\d?"
 YEAR_LAST_PATTERN = re.compile(r"^(\d\d?)[-/.](\d\d?)[-/.](\d{4})")
 MONTH_NAME_PATTERN = r"(?:\d\d?[- ][A-Za-z]{3,9}|[A-Za-z]{3,9} \d\d?,)[- ]\d{4}(?: [\d:]+)?"
@@ -27,7 +29,8 @@ def parse_timestamps(table: pd.DataFrame) -> pd.Series:
         return cells.astype("int64") // 1000
 
     times = parse_times_as_utc(cells)
-    refuse_invalid_cells(cells, times.isna(), "is not a date; use ISO 8601, such as 2024-01-31T09:15:00+05:30")
+    is_valid = times.dt.year.between(EPOCH.year, MAX_YEAR)
+    refuse_invalid_cells(cells, ~is_valid, "is not a date; use ISO 8601, such as 2024-01-31T09:15:00+05:30")
     seconds = (times - EPOCH) // pd.Timedelta(seconds=1)
     return seconds.where(cells.str.contains(OFFSET_PATTERN), seconds - IST_OFFSET_SECONDS)
 

@@ -52,10 +52,12 @@ def test_the_layout_changes_nothing(read_lines, lines):
     [
         "2024-01-15 09:15",
         "2024-01-15T03:45:00Z",
+        "20240115T034500Z",
         "15/01/2024 09:15",
         "01/15/2024 09:15",
         "15-Jan-2024 09:15",
         "1705290300",
+        "1705290300000",
     ],
 )
 def test_an_unambiguous_time_is_read_in_any_format(read_lines, text):
@@ -130,6 +132,8 @@ def test_a_daily_row_starts_at_midnight(read_lines, time_of_day):
         ([HEADER, ROW, format_row("09:15")], "lines 2 and 3 have the same time"),
         ([HEADER, "01/02/2024 09:15,1,1,1,1,1"], "line 2: .* ambiguous day and month"),
         ([HEADER, ROW, "yesterday,1,1,1,1,1"], "line 3: timestamp 'yesterday' is not a date"),
+        ([HEADER, "0024-01-15 09:15,1,1,1,1,1"], "line 2: .* is not a date"),
+        ([HEADER, "202401150915,1,1,1,1,1"], "line 2: .* is not a date"),
         ([HEADER, format_row("09:15", '1,1,1,"1,5",1')], "line 2: close '1,5' is not a number"),
         ([HEADER, format_row("09:15", "1,inf,1,1,1")], "line 2: high 'inf' is not finite"),
         ([HEADER, format_row("09:15", "1,1,1,1,-1")], "line 2: volume '-1' is negative"),

@@ -103,6 +103,12 @@ def test_an_index_file_creates_equities_with_their_sectors(import_index):
     assert [instrument.sector for instrument in Instrument.objects.all()] == ["Information Technology", "Automobile"]
 
 
+def test_whitespace_in_an_index_file_is_normalised(import_index):
+    import_index(INFY_ROW.replace(" ", "\N{NO-BREAK SPACE}"))
+
+    assert Instrument.objects.get().sector == "Information Technology"
+
+
 def test_a_newer_index_file_replaces_the_members(import_index):
     import_index(INFY_ROW)
 
@@ -120,7 +126,7 @@ def test_a_renamed_equity_is_matched_by_isin(import_index):
     assert Instrument.objects.count() == 1
 
 
-@pytest.mark.parametrize("rows", [[], [MAHINDRA_ROW, "No Symbol Ltd.,Services,,EQ,"]])
+@pytest.mark.parametrize("rows", [[], [MAHINDRA_ROW, "No Symbol Ltd.,Services,,EQ,"], ["A\0B,Services,AB,EQ,"]])
 def test_an_invalid_index_file_keeps_the_members(import_index, rows):
     import_index(INFY_ROW)
 
