@@ -37,7 +37,11 @@ export function createFakePushService(displayMessage?: (message: PushMessage, op
     openMessage: openedMessages.emit,
     emitSignal: (signalId: string) =>
       service.deliverMessage({ title: 'Strategy alert', body: 'Conditions met.', link: `niyam://alerts/${signalId}` }),
-    emitScan: (runId: string) =>
-      service.deliverMessage({ title: 'Scanner alert', body: 'A scan finished.', link: `niyam://scans/${runId}` }),
+    emitScan: (scannerId: string, runId: string) =>
+      service.deliverMessage({
+        title: 'Scanner alert',
+        body: 'A scan finished.',
+        link: `niyam://scanners/${scannerId}/${runId}`,
+      }),
   };
 }

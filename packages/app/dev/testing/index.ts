@@ -7,4 +7,5 @@ export * from './fields';
 export * from './marketBuilders';
 export * from './orderBuilders';
 export * from './render';
+export * from './scannerBuilders';
 export * from './strategies';
