@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from django.conf import settings
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import Exists, OuterRef, Q
 from django.utils import timezone
 
 from apps.backtests.models import Backtest, BacktestStatus
@@ -17,11 +17,8 @@ def delete_old_backtests() -> None:
     has_newer_result = Exists(newer_backtests.filter(status=BacktestStatus.DONE))
     is_superseded_failure = Q(Exists(newer_backtests), status=BacktestStatus.FAILED)
     superseded_backtests = Backtest.objects.filter(has_newer_result | is_superseded_failure)
-    delete_old_rows(superseded_backtests, settings.BACKTEST_RETENTION_DAY_COUNT)
-
-
-def delete_old_rows(rows: QuerySet, retention_day_count: int) -> None:
-    """Delete in batches, because Django loads every row that a deletion cascades to."""
-    old_rows = rows.filter(created_at__lt=timezone.now() - timedelta(days=retention_day_count))
-    while row_ids := list(old_rows.values_list("id", flat=True)[:BATCH_SIZE]):
-        old_rows.filter(id__in=row_ids).delete()
+    cutoff = timezone.now() - timedelta(days=settings.BACKTEST_RETENTION_DAY_COUNT)
+    old_backtests = superseded_backtests.filter(created_at__lt=cutoff)
+    # In batches, because Django loads every row that a deletion cascades to.
+    while backtest_ids := list(old_backtests.values_list("id", flat=True)[:BATCH_SIZE]):
+        Backtest.objects.filter(id__in=backtest_ids).delete()
