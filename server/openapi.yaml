@@ -1555,6 +1555,135 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /profile:
+    put:
+      operationId: profile_update
+      description: Change the user's name.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisplayNameRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: profile_destroy
+      description: Delete the account and its data. It is refused while a live order
+        is pending or open.
+      tags:
+      - profile
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /profile/email:
+    post:
+      operationId: profile_email_create
+      description: Add an email address to an account that has none, with a code from
+        `/auth/email/request`.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /profile/usage:
+    get:
+      operationId: profile_usage_retrieve
+      description: Return today's backtests and scans, and the active deployments,
+        each with its limit.
+      tags:
+      - profile
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Usage'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+  /referrals:
+    get:
+      operationId: referrals_retrieve
+      description: Return the user's referral code and counts.
+      tags:
+      - referrals
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReferralSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: referrals_create
+      description: Enter the code of the user's referrer.
+      tags:
+      - referrals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReferralCodeRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReferralSummary'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /risk-limits:
     get:
       operationId: risk_limits_retrieve
@@ -2505,6 +2634,8 @@ components:
           - currency_declaration_required
           - deployment_ended
           - deployment_limit_reached
+          - email_already_set
+          - email_in_use
           - email_unavailable
           - entry_blocked
           - exit_in_progress
@@ -2526,10 +2657,13 @@ components:
           - position_closed
           - price_stale
           - quota_exceeded
+          - referral_code_unknown
+          - referral_unavailable
           - request_too_large
           - saved_list_in_use
           - scan_failed
           - scanner_limit_reached
+          - self_referral
           - server_error
           - service_unavailable
           - signal_already_executed
@@ -3155,6 +3289,7 @@ components:
           - backfill
           - stale_feed
           - late
+          - no_daily_candle
           - outside_entry_hours
           - max_trades
           - zero_quantity
@@ -4047,6 +4182,15 @@ components:
       - target_pct
       - timeframe
       - trailing_stop_pct
+    DisplayNameRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - display_name
     DraftConditionRequest:
       type: object
       properties:
@@ -5734,6 +5878,18 @@ components:
       - delay_seconds
       - is_healthy
       - name
+    QuotaUsage:
+      type: object
+      properties:
+        used_count:
+          type: integer
+        limit:
+          type: integer
+          nullable: true
+          description: Null if the plan has no limit.
+      required:
+      - limit
+      - used_count
     Quote:
       type: object
       properties:
@@ -5778,6 +5934,44 @@ components:
       required:
       - quotes
       - type
+    ReferralCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9]{8}$
+      required:
+      - code
+    ReferralSummary:
+      type: object
+      properties:
+        code:
+          type: string
+        reward_day_count:
+          type: integer
+        rewarded_count:
+          type: integer
+        pending_count:
+          type: integer
+          description: Referees who have not linked a broker yet.
+        can_enter_code:
+          type: boolean
+        entered_code_status:
+          enum:
+          - pending
+          - rewarded
+          - null
+          type: string
+          nullable: true
+          description: Null if the user has entered no code.
+      required:
+      - can_enter_code
+      - code
+      - entered_code_status
+      - pending_count
+      - reward_day_count
+      - rewarded_count
     RefreshTokenRequest:
       type: object
       properties:
@@ -7434,6 +7628,19 @@ components:
       required:
       - kind
       - value
+    Usage:
+      type: object
+      properties:
+        backtests:
+          $ref: '#/components/schemas/QuotaUsage'
+        scans:
+          $ref: '#/components/schemas/QuotaUsage'
+        deployments:
+          $ref: '#/components/schemas/QuotaUsage'
+      required:
+      - backtests
+      - deployments
+      - scans
     User:
       type: object
       properties:

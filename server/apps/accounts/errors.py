@@ -31,3 +31,13 @@ class AccountDisabledError(ApplicationError):
     status_code = status.HTTP_403_FORBIDDEN
     default_code = "account_disabled"
     default_detail = "This account has been switched off."
+
+
+class EmailInUseError(ApplicationError):
+    default_code = "email_in_use"
+    default_detail = "This email belongs to another Niyam account. Go back and use a different address."
+
+
+class EmailAlreadySetError(ApplicationError):
+    default_code = "email_already_set"
+    default_detail = "Your account already has an email address."

@@ -7,12 +7,14 @@ from django.utils import timezone
 
 from apps.accounts.errors import AccountDisabledError
 from apps.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
+from apps.accounts.services import lock_user
 from apps.accounts.sessions import SessionTokens, create_session
 from apps.brokers.clients import revoke_token
 from apps.brokers.encryption import encrypt_token
 from apps.brokers.errors import BrokerAccountInUseError, BrokerAccountMismatchError, LastSignInMethodError
 from apps.brokers.events import link_deleting
 from apps.brokers.models import BrokerLink
+from apps.referrals.services import record_broker_identity
 from integrations.broker_types import BrokerSession
 from integrations.errors import IntegrationError
 
@@ -38,7 +40,7 @@ def sign_in_with_broker(broker: str, session: BrokerSession) -> SessionTokens:
 @transaction.atomic
 def link_broker(user: User, broker: str, session: BrokerSession) -> None:
     """Link a broker identity to `user`, or renew the token of its existing link."""
-    _lock_user(user)
+    lock_user(user)
     links = BrokerLink.objects.filter(user=user, broker=broker)
     link = links.first()
     if link is None:
@@ -55,7 +57,7 @@ def link_broker(user: User, broker: str, session: BrokerSession) -> None:
 
 def unlink_broker(user: User, broker: str) -> None:
     with transaction.atomic():
-        user = _lock_user(user)
+        user = lock_user(user)
         link = BrokerLink.objects.select_for_update().filter(user=user, broker=broker).first()
         if link is None:
             return
@@ -63,6 +65,10 @@ def unlink_broker(user: User, broker: str) -> None:
             raise LastSignInMethodError
         link_deleting.send(sender=BrokerLink, link=link)
         link.delete()
+    end_broker_session(link)
+
+
+def end_broker_session(link: BrokerLink) -> None:
     # A token that the broker fails to revoke still expires overnight.
     with suppress(IntegrationError):
         revoke_token(link)
@@ -75,6 +81,7 @@ def _create_link(user: User, broker: str, session: BrokerSession) -> None:
         )
     except IntegrityError as error:
         raise BrokerAccountInUseError from error
+    record_broker_identity(user, broker=broker, broker_user_id=session.profile.user_id)
 
 
 def _build_session_fields(session: BrokerSession) -> dict[str, object]:
@@ -84,7 +91,3 @@ def _build_session_fields(session: BrokerSession) -> dict[str, object]:
         "token_expires_at": session.expires_at,
         "linked_at": timezone.now(),
     }
-
-
-def _lock_user(user: User) -> User:
-    return User.objects.select_for_update(no_key=True).get(id=user.id)

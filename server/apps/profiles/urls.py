@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.profiles import tutorial, views
+
+urlpatterns = [
+    path("profile", views.ProfileView.as_view()),
+    path("profile/email", views.ProfileEmailView.as_view()),
+    path("profile/usage", views.UsageView.as_view()),
+    path("tutorial", tutorial.render_player),
+    path("tutorial/video.mp4", tutorial.serve_video, name="tutorial-video"),
+]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from apps.referrals import views
+
+urlpatterns = [path("referrals", views.ReferralsView.as_view())]

@@ -17,7 +17,7 @@ const WINDOW_METRICS = {
   insets: { top: 24, right: 0, bottom: 16, left: 0 },
 };
 
-type Route = { [Name in RouteName]: [name: Name, params?: RouteParams[Name]] }[RouteName];
+export type Route = { [Name in RouteName]: [name: Name, params?: RouteParams[Name]] }[RouteName];
 
 interface RenderOptions {
   services?: FakeServices;

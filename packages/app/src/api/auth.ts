@@ -13,6 +13,8 @@ export interface Auth {
   /** Loads the session that an earlier launch saved. */
   restoreSession(): Promise<void>;
   signIn(session: Session): Promise<void>;
+  /** Saves the user's changed name or email in the session. */
+  updateUser(user: Session['user']): Promise<void>;
   /** Erases the user's data from the phone, and revokes the session if the server is reachable. */
   signOut(): Promise<void>;
   /** Rotates the tokens; concurrent calls share one request. Ends the session if the server refuses it. */
@@ -53,6 +55,11 @@ export function createAuth({ services, store, sendRequest, onSessionEnd }: AuthO
   async function signIn(session: Session) {
     store.set(freshSignInAtom, { isNewUser: session.is_new_user });
     await saveSession(session);
+  }
+
+  async function updateUser(user: Session['user']) {
+    const session = store.get(sessionAtom);
+    if (session) await saveSession({ ...session, user });
   }
 
   async function signOut() {
@@ -103,5 +110,5 @@ export function createAuth({ services, store, sendRequest, onSessionEnd }: AuthO
     }
   }
 
-  return { restoreSession, signIn, signOut, refreshSession, sendAuthorizedRequest };
+  return { restoreSession, signIn, updateUser, signOut, refreshSession, sendAuthorizedRequest };
 }

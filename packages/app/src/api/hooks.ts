@@ -20,7 +20,7 @@ export function useApi(): ApiClient {
   return useRuntime().api;
 }
 
-export function useAuth(): Pick<Auth, 'signIn' | 'signOut' | 'refreshSession'> {
+export function useAuth(): Pick<Auth, 'signIn' | 'updateUser' | 'signOut'> {
   return useRuntime().auth;
 }
 

@@ -16,7 +16,7 @@ export {
 export { DEPLOYMENTS_KEY, useDeploymentQueryOptions, useDeployments, useDeploymentSummary } from './deployments';
 export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
-export { PLAN_QUERY_KEY, usePlan } from './plan';
+export { usePlan } from './plan';
 export { useBackgroundConnection, useRequestPushPermission } from './pushHooks';
 export { PERSISTED_QUERY } from './queryPersistence';
 export { getStrategyKey, getStrategyQueryOptions } from './strategies';

@@ -3,10 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { usePlanService } from './hooks';
 import { PERSISTED_QUERY } from './queryPersistence';
 
-export const PLAN_QUERY_KEY = ['plan'];
-
 /** The user's plan, for explanations only: the server decides what the plan allows. */
 export function usePlan() {
   const planService = usePlanService();
-  return useQuery({ ...PERSISTED_QUERY, queryKey: PLAN_QUERY_KEY, queryFn: () => planService.getPlan() });
+  return useQuery({ ...PERSISTED_QUERY, queryKey: ['plan'], queryFn: () => planService.getPlan() });
 }

@@ -7,6 +7,7 @@ import { brokerRoutes } from '../features/brokers/routes';
 import { deploymentRoutes } from '../features/deployments/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { portfolioRoutes } from '../features/portfolio/routes';
+import { profileRoutes } from '../features/profile/routes';
 import { scannerRoutes } from '../features/scanners/routes';
 import { strategyRoutes } from '../features/strategies/routes';
 import { technicalsRoutes } from '../features/technicals/routes';
@@ -23,4 +24,5 @@ export const FEATURES: FeatureRoutes[] = [
   scannerRoutes,
   technicalsRoutes,
   strategyRoutes,
+  profileRoutes,
 ];

@@ -8,6 +8,7 @@ export * from './content/SectionLabel';
 export * from './content/SignedText';
 export * from './content/StatGrid';
 export * from './content/Text';
+export * from './content/WebPage';
 export * from './controls/Button';
 export * from './controls/Chip';
 export * from './controls/ChipGroup';

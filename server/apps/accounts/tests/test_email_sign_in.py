@@ -1,37 +1,20 @@
-import re
 from datetime import timedelta
 from smtplib import SMTPException
 from unittest.mock import patch
 
 import pytest
-from django.core import mail
 from django.utils import timezone
 from rest_framework.test import APIClient
 
 from apps.accounts.models import EmailCode, User
-from apps.accounts.tests.builders import create_user
+from apps.accounts.tests.builders import EMAIL, create_user, get_wrong_code, receive_code, request_code
 from apps.common.tests.concurrency import run_concurrently
 
 pytestmark = pytest.mark.django_db
 
-EMAIL = "asha@example.com"
-
-
-def request_code(email=EMAIL, **headers):
-    return APIClient().post("/auth/email/request", {"email": email}, **headers)
-
-
-def receive_code(email=EMAIL):
-    request_code(email)
-    return re.search(r"\d{6}", mail.outbox[-1].body).group()
-
 
 def verify_code(code, email=EMAIL):
     return APIClient().post("/auth/email/verify", {"email": email, "code": code})
-
-
-def get_wrong_code(code):
-    return f"{(int(code) + 1) % 1_000_000:06}"
 
 
 def test_first_sign_in_creates_the_account():

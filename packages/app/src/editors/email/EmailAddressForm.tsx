@@ -5,8 +5,9 @@ import { useMutation } from '@tanstack/react-query';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
 
-import { Button, FormField, getErrorMessage, Screen, TextField } from '../../ui';
+import { Button, FormField, getErrorMessage, Screen, TextField, TextSlot } from '../../ui';
 import { CODE_LENGTH } from './CodeInput';
+import { useRequestEmailCode } from './useRequestEmailCode';
 
 const MAX_EMAIL_LENGTH = 254;
 
@@ -22,12 +23,14 @@ const EMAIL_SCHEMA = Joi.object<EmailValues>({
 
 interface EmailAddressFormProps {
   title: string;
-  requestCode: (email: string) => Promise<unknown>;
+  /** Says why the address is needed. */
+  introduction?: string;
   onCodeSent: (email: string) => void;
 }
 
 /** A screen that takes an email address and has a one-time code sent to it. */
-export function EmailAddressForm({ title, requestCode, onCodeSent }: EmailAddressFormProps) {
+export function EmailAddressForm({ title, introduction, onCodeSent }: EmailAddressFormProps) {
+  const requestCode = useRequestEmailCode();
   const form = useForm<EmailValues>({ defaultValues: { email: '' }, resolver: joiResolver(EMAIL_SCHEMA) });
   const request = useMutation({
     mutationFn: requestCode,
@@ -44,6 +47,7 @@ export function EmailAddressForm({ title, requestCode, onCodeSent }: EmailAddres
       layout="form"
       footer={<Button label="Send code" isLoading={request.isPending} onPress={submitForm} />}
     >
+      <TextSlot>{introduction}</TextSlot>
       <FormField control={form.control} name="email">
         {(field) => (
           <TextField

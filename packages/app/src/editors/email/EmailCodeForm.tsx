@@ -5,15 +5,16 @@ import { hasErrorCode } from '../../api';
 import { Button, getErrorMessage, Screen, showErrorToast, showToast, Text } from '../../ui';
 import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendButton } from './ResendButton';
+import { useRequestEmailCode } from './useRequestEmailCode';
 
 interface EmailCodeFormProps {
   email: string;
-  requestCode: (email: string) => Promise<unknown>;
   verifyCode: (code: string) => Promise<unknown>;
 }
 
 /** A screen that takes the one-time code sent to `email`, and submits it as soon as it is complete. */
-export function EmailCodeForm({ email, requestCode, verifyCode }: EmailCodeFormProps) {
+export function EmailCodeForm({ email, verifyCode }: EmailCodeFormProps) {
+  const requestCode = useRequestEmailCode();
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
 

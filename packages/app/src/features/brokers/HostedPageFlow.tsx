@@ -3,13 +3,10 @@ import type { Schemas } from '../../api';
 
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
 import { UserFacingError } from '../../services/UserFacingError';
-import { createThemedStyles, Spinner } from '../../ui';
+import { Spinner, WebPage } from '../../ui';
 
-const PAGE_TIMEOUT_MS = 15_000;
 const PAGE_ERROR = new UserFacingError('Your broker’s page did not load. Check your connection and try again.');
 
 interface HostedPageFlowProps<Attempt> {
@@ -40,9 +37,7 @@ function HostedPageAttempt<Attempt extends PageAttempt>({
   onRestart,
   renderError,
 }: HostedPageFlowProps<Attempt> & { onRestart: () => void }) {
-  const styles = useStyles();
-  const { WebView } = useServices();
-  const [pageState, setPageState] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [hasPageFailed, setHasPageFailed] = useState(false);
   const hasRedirectedRef = useRef(false);
   // A query would refetch, and so reload the page, when the user returns from an authenticator app.
   const { mutate: startAttempt, data: attempt, error: startError } = useMutation({ mutationFn: onStart });
@@ -51,12 +46,6 @@ function HostedPageAttempt<Attempt extends PageAttempt>({
   });
 
   useEffect(() => startAttempt(), [startAttempt]);
-
-  useEffect(() => {
-    if (!attempt || pageState !== 'loading') return;
-    const timer = setTimeout(() => setPageState('failed'), PAGE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [attempt, pageState]);
 
   function handleRedirect(url: string) {
     if (!attempt || hasRedirectedRef.current) return;
@@ -67,26 +56,14 @@ function HostedPageAttempt<Attempt extends PageAttempt>({
   const error = startError ?? completion.error;
   if (error) return renderError(error, onRestart);
   if (!attempt || !completion.isIdle) return <Spinner />;
-  if (pageState === 'failed') return renderError(PAGE_ERROR, onRestart);
+  if (hasPageFailed) return renderError(PAGE_ERROR, onRestart);
   return (
-    <>
-      <WebView
-        url={attempt.page.url}
-        redirectUrl={attempt.page.redirect_url}
-        accessibilityLabel={accessibilityLabel}
-        onRedirect={handleRedirect}
-        onLoadEnd={() => setPageState((state) => (state === 'loading' ? 'loaded' : state))}
-        onError={() => setPageState('failed')}
-      />
-      {pageState === 'loading' && (
-        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <Spinner />
-        </View>
-      )}
-    </>
+    <WebPage
+      url={attempt.page.url}
+      redirectUrl={attempt.page.redirect_url}
+      accessibilityLabel={accessibilityLabel}
+      onRedirect={handleRedirect}
+      onError={() => setHasPageFailed(true)}
+    />
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  overlay: { backgroundColor: colors.background },
-}));

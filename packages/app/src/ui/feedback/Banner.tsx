@@ -1,10 +1,12 @@
 import type { IconDefinition } from '../content/Icon';
 import type { Tone } from './tones';
 
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { Row } from '../layout/Stack';
 import { getTint, SPACING, useColors } from '../theme';
@@ -15,13 +17,14 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconDefinition;
   action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
 }
 
-export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+export function Banner({ message, tone = 'warning', icon, action, onDismiss }: BannerProps) {
   const colors = useColors();
   const { color, icon: toneIcon } = APPEARANCE_BY_TONE[tone];
   return (
-    <Row style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
+    <Row style={[styles.banner, onDismiss && styles.dismissible, { backgroundColor: getTint(colors[color]) }]}>
       <Icon icon={icon ?? toneIcon} color={color} size={14} />
       <Text variant="caption" color="textStrong" role="alert" aria-live="polite" style={styles.message}>
         {message}
@@ -33,12 +36,14 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
           </Text>
         </Touchable>
       )}
+      {onDismiss && <IconButton icon={faXmark} label="Dismiss" onPress={onDismiss} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACING.lg },
+  dismissible: { paddingRight: SPACING.xs },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: { alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -1,6 +1,6 @@
 import { useApi } from '../../api';
 
-export function useRequestSignInCode(): (email: string) => Promise<unknown> {
+export function useRequestEmailCode(): (email: string) => Promise<unknown> {
   const api = useApi();
   return (email) => api.post('/auth/email/request', { body: { email } });
 }

@@ -1,0 +1,31 @@
+from django.db import transaction
+from django.db.models import QuerySet
+
+from apps.accounts.models import EmailCode, User
+from apps.accounts.services import lock_user
+from apps.accounts.sessions import revoke_session
+from apps.brokers.services import end_broker_session
+from apps.orders.errors import WorkingOrdersError
+from apps.orders.models import IS_WORKING, Order
+
+WORKING_ORDERS_MESSAGE = "You have open orders at your broker. Cancel them, or wait for them to finish, and try again."
+
+
+def select_blocking_orders(user: User) -> QuerySet[Order]:
+    return user.orders.filter(IS_WORKING)
+
+
+def delete_account(user: User) -> None:
+    """Delete `user` with every row and stored file that it owns, and revoke its app and broker sessions."""
+    with transaction.atomic():
+        # Placing an order takes the same lock, so none can be stored between the check and the deletion.
+        user = lock_user(user)
+        if select_blocking_orders(user).exists():
+            raise WorkingOrdersError(WORKING_ORDERS_MESSAGE)
+        links = list(user.broker_links.all())
+        for session in user.device_sessions.all():
+            revoke_session(session)
+        EmailCode.objects.filter(email=user.email).delete()
+        user.delete()
+    for link in links:
+        end_broker_session(link)
