@@ -16,7 +16,7 @@ import {
   SignedText,
   Text,
 } from '../../ui';
-import { formatDateRange, formatTradeRecord } from './formatting';
+import { formatCoveredRange, formatDateRange, formatTradeRecord } from './formatting';
 import { useBacktestHistory } from './queries';
 
 export function BacktestHistoryScreen({ route, navigation }: ScreenProps<'BacktestHistory'>) {
@@ -70,7 +70,7 @@ function HistoryRow({ backtest, onPress }: HistoryRowProps) {
   const badge = status === 'failed' ? <Badge label="Failed" color="loss" /> : <Badge label="Running" color="accent" />;
   return (
     <ListRow
-      title={formatDateRange(backtest.start_date, backtest.end_date)}
+      title={summary ? formatCoveredRange(summary) : formatDateRange(backtest.start_date, backtest.end_date)}
       subtitle={summary && formatTradeRecord(summary)}
       trailing={summary ? <SignedText value={summary.pnl} /> : badge}
       onPress={onPress}

@@ -40,7 +40,7 @@ export function Overview({ summary, drawdownSymbol, children }: OverviewProps) {
         <Text variant="caption">Tested from {formatCoveredRange(summary)}</Text>
         {summary.warm_up_day_count > 0 && (
           <Text variant="caption" color="warning">
-            The indicators needed up to {formatCount(summary.warm_up_day_count, 'day')} of that to warm up.
+            Includes up to {formatCount(summary.warm_up_day_count, 'day')} of indicator warm-up
           </Text>
         )}
       </Column>

@@ -1,17 +1,17 @@
-import type { QueryState } from '../../../ui';
+import type { QueryState, SortOrder } from '../../../ui';
 import type { BacktestDetail } from '../queries';
 import type { AnalysisProps } from '../report/Analysis';
+import type { SortKey } from './sorting';
 
 import { useMemo, useState } from 'react';
 
-import { Banner, formatCount, QueryList, Tabs } from '../../../ui';
+import { Banner, formatCount, QueryList, SortBar, Tabs } from '../../../ui';
 import { Analysis } from '../report/Analysis';
 import { CurveChart } from '../report/CurveChart';
 import { DrawdownChart } from '../report/DrawdownChart';
 import { Overview } from '../report/Overview';
 import { InstrumentRow } from './InstrumentRow';
-import { SortBar } from './SortBar';
-import { getDefaultOrder, sortRows } from './sorting';
+import { ASCENDING_KEYS, SORT_OPTIONS, sortRows } from './sorting';
 import { TestedRules } from './TestedRules';
 
 const TAB_OPTIONS = [
@@ -27,12 +27,12 @@ interface ResultListProps extends AnalysisProps {
 
 export function ResultList({ query, backtest, summary, breakdown }: ResultListProps) {
   const [tab, setTab] = useState<(typeof TAB_OPTIONS)[number]['value']>('instruments');
-  const [order, setOrder] = useState(getDefaultOrder('pnl'));
+  const [order, setOrder] = useState<SortOrder<SortKey>>({ key: 'pnl', isDescending: true });
   const rows = backtest.results;
   const skippedCount = rows.filter((row) => row.status === 'skipped').length;
   const hasSeveralResults = rows.length - skippedCount > 1;
   const hasTrades = summary.trade_count > 0;
-  const [deepestDrawdownRow] = sortRows(rows, getDefaultOrder('max_drawdown_pct'));
+  const [deepestDrawdownRow] = sortRows(rows, { key: 'max_drawdown_pct', isDescending: true });
   const drawdownPoints = useMemo(
     () => backtest.pnl_curve.map(({ timestamp, drawdown_pct }) => ({ timestamp, value: -drawdown_pct })),
     [backtest.pnl_curve],
@@ -56,7 +56,9 @@ export function ResultList({ query, backtest, summary, breakdown }: ResultListPr
             <Banner message={`${skippedCount} of ${formatCount(rows.length, 'instrument')} skipped. See why below.`} />
           )}
           <Tabs label="Result" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-          {tab === 'instruments' && hasSeveralResults && <SortBar order={order} onChange={setOrder} />}
+          {tab === 'instruments' && hasSeveralResults && (
+            <SortBar options={SORT_OPTIONS} ascendingKeys={ASCENDING_KEYS} order={order} onChange={setOrder} />
+          )}
           {tab === 'analysis' && hasTrades && (
             <DrawdownChart points={drawdownPoints} caption="Combined, at each day’s close" />
           )}

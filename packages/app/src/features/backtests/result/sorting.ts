@@ -1,5 +1,5 @@
 import type { Schemas } from '../../../api';
-import type { Option } from '../../../ui';
+import type { Option, SortOrder } from '../../../ui';
 
 type BacktestRow = Schemas['BacktestRow'];
 
@@ -17,20 +17,11 @@ export const SORT_OPTIONS = [
 
 export type SortKey = (typeof SORT_OPTIONS)[number]['value'];
 
-export interface SortOrder {
-  key: SortKey;
-  isDescending: boolean;
-}
-
 // Losses are negative, so ascending order puts the largest first.
-const ASCENDING_KEYS: SortKey[] = ['symbol', 'max_loss', 'average_loss'];
-
-export function getDefaultOrder(key: SortKey): SortOrder {
-  return { key, isDescending: !ASCENDING_KEYS.includes(key) };
-}
+export const ASCENDING_KEYS: SortKey[] = ['symbol', 'max_loss', 'average_loss'];
 
 /** Rows without the sorted figure come last in either direction, with skipped instruments at the very end. */
-export function sortRows(rows: readonly BacktestRow[], { key, isDescending }: SortOrder): BacktestRow[] {
+export function sortRows(rows: readonly BacktestRow[], { key, isDescending }: SortOrder<SortKey>): BacktestRow[] {
   const direction = isDescending ? -1 : 1;
   return [...rows].sort((first, second) => {
     if (!first.summary || !second.summary) return Number(!first.summary) - Number(!second.summary);

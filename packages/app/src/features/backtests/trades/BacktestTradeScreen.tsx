@@ -66,7 +66,7 @@ function TradeDetails({ report }: TradeDetailsProps) {
     value: (
       <>
         <Text variant="strong">{formatPrice(price, segment)}</Text>
-        <Text variant="caption">{formatCandleTime(time, backtest.timeframe)}</Text>
+        <Text variant="caption">{formatCandleTime(time, backtest.timeframe)} candle</Text>
       </>
     ),
   });

@@ -6,14 +6,29 @@ import { useStrategyForm, useStrategyValue } from './useStrategyForm';
 export function ExitSection() {
   const { control } = useStrategyForm();
   const isAdvanced = useStrategyValue('mode') === 'advanced';
+  const isBuy = useStrategyValue('side') === 'buy';
   return (
     <FormSection title="Exit">
       <EqualColumns>
         <FormField control={control} name="stop_loss_pct">
-          {(field) => <NumberField {...field} label="Stop-loss" suffix="%" />}
+          {(field) => (
+            <NumberField
+              {...field}
+              label="Stop-loss"
+              suffix="%"
+              hint={isBuy ? 'Below your buy price' : 'Above your sell price'}
+            />
+          )}
         </FormField>
         <FormField control={control} name="target_pct">
-          {(field) => <NumberField {...field} label="Target" suffix="%" />}
+          {(field) => (
+            <NumberField
+              {...field}
+              label="Target"
+              suffix="%"
+              hint={isBuy ? 'Above your buy price' : 'Below your sell price'}
+            />
+          )}
         </FormField>
       </EqualColumns>
       {isAdvanced && (

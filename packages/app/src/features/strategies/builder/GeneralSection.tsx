@@ -1,15 +1,15 @@
 import { InstrumentsField } from '../../../editors/instruments';
-import { SIDE_OPTIONS } from '../../../editors/rules';
+import { INSTRUMENT_LIMIT_MESSAGE, MAX_INSTRUMENT_COUNT, SIDE_OPTIONS } from '../../../editors/rules';
 import {
   Column,
   EqualColumns,
   FormField,
+  MAX_NAME_LENGTH,
   SegmentedField,
   SelectField,
   TextField,
   TIMEFRAME_OPTIONS,
 } from '../../../ui';
-import { INSTRUMENT_LIMIT_MESSAGE, MAX_INSTRUMENT_COUNT, MAX_NAME_LENGTH } from './strategySchema';
 import { useStrategyForm } from './useStrategyForm';
 
 interface GeneralSectionProps {

@@ -1,8 +1,7 @@
-import type { FieldErrors } from 'react-hook-form';
 import type { Strategy } from '../queries';
 import type { StrategyValues } from './strategyValues';
 
-import { Button, EqualColumns, findErrorMessage, showServerErrors, showToast } from '../../../ui';
+import { Button, EqualColumns, showFirstError, showServerErrors, showToast } from '../../../ui';
 import { useSaveStrategy } from '../queries';
 import { usePreview } from './usePreview';
 import { useStrategyForm } from './useStrategyForm';
@@ -42,9 +41,4 @@ export function SaveActions({ strategy, onSaved }: SaveActionsProps) {
       <Button label="Save" {...getButtonProps(false)} />
     </EqualColumns>
   );
-}
-
-/** The invalid field may be scrolled out of view. */
-function showFirstError(errors: FieldErrors<StrategyValues>) {
-  showToast(findErrorMessage(errors) ?? 'Check the highlighted fields.', 'error');
 }

@@ -5,13 +5,11 @@ import type { StrategyValues } from './strategyValues';
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 
-import { formatNumber } from '../../../ui';
+import { INSTRUMENT_LIMIT_MESSAGE, MAX_INSTRUMENT_COUNT } from '../../../editors/rules';
+import { buildNameSchema, formatNumber } from '../../../ui';
 import { listConditions } from './basicMode';
 import { clearHiddenSettings } from './strategyValues';
 
-export const MAX_NAME_LENGTH = 60;
-export const MAX_INSTRUMENT_COUNT = 50;
-export const INSTRUMENT_LIMIT_MESSAGE = `A strategy can hold at most ${MAX_INSTRUMENT_COUNT} instruments.`;
 const MIN_PCT = 0.1;
 
 function buildPercentSchema(name: string, max: number) {
@@ -38,13 +36,7 @@ export const POSITION_SCHEMA = Joi.object<StrategyValues>({
 }).unknown();
 
 const DRAFT_SCHEMA = POSITION_SCHEMA.keys({
-  name: Joi.string()
-    .trim()
-    .max(MAX_NAME_LENGTH)
-    .messages({
-      'string.empty': 'Give the strategy a name.',
-      'string.max': `The name can have at most ${MAX_NAME_LENGTH} characters.`,
-    }),
+  name: buildNameSchema('strategy'),
   target_pct: buildPercentSchema('Target', 100),
   trailing_stop_pct: buildPercentSchema('Trailing stop', 50).allow(null),
   max_trades_per_day: buildCountSchema('Max trades a day', 1000).allow(null),
