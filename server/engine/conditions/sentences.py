@@ -1,6 +1,7 @@
 """Describes conditions in a trader's words."""
 
 import re
+from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
@@ -52,6 +53,7 @@ def describe_condition(condition: Condition) -> str:
     return " ".join(part for part in build_sentence_parts(condition) if part)
 
 
+@lru_cache(maxsize=10_000)
 def build_sentence_parts(condition: Condition) -> SentenceParts:
     left, comparator, right = condition
     if left.indicator.is_pattern and right == 0 and comparator in PATTERN_COMPARATOR_LABELS:

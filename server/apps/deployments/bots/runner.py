@@ -30,7 +30,7 @@ from engine.timeframes import Timeframe
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 25
+BATCH_SIZE = 50
 # A restart of Redis makes the feed look stale for a moment, so a candle waits this long before losing its entries.
 STALE_FEED_GRACE_SECONDS = 60
 CURSOR_FIELDS = ["last_candle_timestamp", "opening_timestamp", "next_close_timestamp"]

@@ -4,6 +4,8 @@ from collections import defaultdict
 from collections.abc import Collection
 from typing import NamedTuple
 
+from django.contrib.postgres.aggregates import ArrayAgg
+
 from apps.deployments.bots.steps import InstrumentRun, Step, StepKind
 from apps.deployments.bots.strategies import DeployedStrategy, load_strategies
 from apps.deployments.choices import DeploymentState
@@ -32,15 +34,19 @@ def load_bot_rows(cursors: Collection[CandleCursor]) -> dict[int, list[BotRow]]:
         bot_id: PositionRow(Levels(stop_price, target_price, has_stop_trailed), deadline_timestamp)
         for bot_id, stop_price, target_price, has_stop_trailed, deadline_timestamp in position_values
     }
-    bots = Bot.objects.filter(cursor__in=cursors).order_by("id")
-    bot_values = list(bots.values_list("deployment", "deployment__state", "id", "cursor", "is_awaiting_reset"))
-    strategies = load_strategies({values[0] for values in bot_values})
+    deployment_values = (
+        Bot.objects.filter(cursor__in=cursors)
+        .values_list("deployment", "deployment__state")
+        .annotate(ids=ArrayAgg("id"), cursor_ids=ArrayAgg("cursor"), reset_flags=ArrayAgg("is_awaiting_reset"))
+    )
+    strategies = load_strategies([deployment_id for deployment_id, *_ in deployment_values])
 
     rows = defaultdict(list)
-    for deployment_id, state, bot_id, cursor_id, is_awaiting_reset in bot_values:
-        strategy, position = strategies.get(deployment_id), positions.get(bot_id)
-        if strategy and (position or is_awaiting_reset or state == DeploymentState.ACTIVE):
-            rows[cursor_id].append(BotRow(bot_id, strategy, is_awaiting_reset, position))
+    for deployment_id, state, *columns in deployment_values:
+        strategy, is_active = strategies.get(deployment_id), state == DeploymentState.ACTIVE
+        for bot_id, cursor_id, is_awaiting_reset in zip(*columns, strict=True):
+            if strategy and (is_active or is_awaiting_reset or bot_id in positions):
+                rows[cursor_id].append(BotRow(bot_id, strategy, is_awaiting_reset, positions.get(bot_id)))
     return dict(rows)
 
 
