@@ -11,6 +11,8 @@ MIN_SESSION_COUNT = 3
 # A smaller difference is a correction or rounding.
 MIN_RATIO_CHANGE = 0.02
 RATIO_TOLERANCE = 0.005
+# Half of a 0.05 tick, in rupees. Below ₹5 it exceeds `RATIO_TOLERANCE`.
+MAX_ROUNDING_ERROR = 0.025
 
 
 class Split(NamedTuple):
@@ -33,6 +35,7 @@ def detect_split(stored: Candles, fetched: Candles) -> Split | None:
     last_index = changed_indexes[-1]
     adjusted_ratios = ratios[: last_index + 1]
     price_ratio = float(np.median(adjusted_ratios))
-    if not np.allclose(adjusted_ratios, price_ratio, rtol=RATIO_TOLERANCE):
+    rounding_tolerance = MAX_ROUNDING_ERROR / stored.close[stored_indexes[: last_index + 1]].min()
+    if not np.allclose(adjusted_ratios, price_ratio, rtol=RATIO_TOLERANCE, atol=rounding_tolerance):
         return None
     return Split(price_ratio, int(timestamps[last_index]) + SECONDS_PER_DAY)

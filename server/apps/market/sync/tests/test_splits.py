@@ -28,6 +28,12 @@ def test_rounding_to_ticks_does_not_hide_a_split():
     assert split.price_ratio == pytest.approx(1 / 3, rel=1e-3)
 
 
+def test_rounding_does_not_hide_the_split_of_a_low_priced_equity():
+    split = detect_split(build_flat_candles([20, 20.2, 20.8]), build_flat_candles([2, 2, 2.1]))
+
+    assert split.price_ratio == pytest.approx(0.1)
+
+
 @pytest.mark.parametrize(
     "fetched_prices",
     [[100, 100, 100, 100], [50, 50, 100, 100], [50, 60, 70, 100], [100, 50, 50, 50], [100.5] * 4, []],
