@@ -134,6 +134,14 @@ test.each([
   expect(screen.getByRole('button', { name: 'Buy 1 share' })).toBeDisabled();
 });
 
+test('opens position sizing from the warning about a quantity of 0', async () => {
+  await openOrderEntry({ preview: { suggested_quantity: 0 } });
+
+  await pressButton('Change');
+
+  expect(await screen.findByText('Position sizing')).toBeOnTheScreen();
+});
+
 test('disables submission offline', async () => {
   const { services } = await openOrderEntry();
 

@@ -35,6 +35,7 @@ interface OrderFieldsProps {
 export function OrderFields({ form, values, preview, linkedBrokers, params }: OrderFieldsProps) {
   const { isExit } = params;
   const hasFixedTerms = isExit || params.signalId !== undefined;
+  const purpose = isExit ? `exit from a ${values.side === 'buy' ? 'short' : 'long'}` : 'order';
   const { control } = form;
   const instrument = preview?.instrument;
   const isFuture = instrument !== undefined && instrument.segment !== 'equity';
@@ -49,9 +50,9 @@ export function OrderFields({ form, values, preview, linkedBrokers, params }: Or
   return (
     <>
       {hasFixedTerms ? (
-        <Row>
+        <Row isWrapping>
           <Badge {...SIDE_APPEARANCES[values.side]} />
-          <Text>{`${formatProduct(values.product, instrument?.segment)} ${isExit ? 'position' : 'order'} at ${BROKER_NAMES[values.broker]}`}</Text>
+          <Text>{`${formatProduct(values.product, instrument?.segment)} ${purpose} at ${BROKER_NAMES[values.broker]}`}</Text>
         </Row>
       ) : (
         <FormField control={control} name="side">
@@ -77,7 +78,7 @@ export function OrderFields({ form, values, preview, linkedBrokers, params }: Or
             {(field) => <NumberField {...field} label="Limit price" prefix="₹" />}
           </FormField>
         ) : (
-          <PressableField label="Price" text="At market" onPress={() => selectOrderType('limit')} />
+          <PressableField label="Price" text="At market" icon={null} onPress={() => selectOrderType('limit')} />
         )}
       </EqualColumns>
       <EqualColumns>

@@ -3,6 +3,7 @@ import type { OrderEntryParams } from './orderValues';
 import type { OrderSender } from './useOrderSubmission';
 
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { hasErrorCode } from '../../../api';
 import { SIDE_APPEARANCES } from '../../../editors/rules/labels';
@@ -14,6 +15,7 @@ import { OrderNotice } from './OrderNotice';
 import { buildOrderTerms, buildPreviewInput } from './orderValues';
 import { PriceTicker } from './PriceTicker';
 import { SizingRow } from './SizingRow';
+import { SizingSheet } from './SizingSheet';
 import { useOrderForm } from './useOrderForm';
 import { isOutcomeUnknown, useOrderSubmission } from './useOrderSubmission';
 import { toSizingRequest, useSizingPreference } from './useSizingPreference';
@@ -34,7 +36,8 @@ interface OrderFormProps {
 
 export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) {
   const navigation = useNavigation();
-  const { sizing } = useSizingPreference();
+  const { sizing, saveSizing } = useSizingPreference();
+  const [isEditingSizing, setIsEditingSizing] = useState(false);
   // A prefilled quantity comes from a position or from a strategy's own sizing.
   const usesSizing = !params.isExit && params.quantity === undefined;
   const { form, values, preview } = useOrderForm({
@@ -70,6 +73,7 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
       },
     }),
   );
+  const editSizing = () => setIsEditingSizing(true);
   const openOrderBook = () => leave(() => navigation.dispatch(StackActions.popTo('Home', { screen: 'Orders' })));
 
   return (
@@ -79,7 +83,12 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
       headerRight={preview.data && <PriceTicker preview={preview.data} />}
       footer={
         <>
-          <OrderNotice submission={submission} preview={preview} onOpenOrderBook={openOrderBook} />
+          <OrderNotice
+            submission={submission}
+            preview={preview}
+            onEditSizing={editSizing}
+            onOpenOrderBook={openOrderBook}
+          />
           {preview.data && <OrderEstimate preview={preview.data} broker={values.broker} />}
           <Button
             variant={values.side}
@@ -100,10 +109,13 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
           <Divider />
           <SizingRow
             preview={preview.data}
+            sizing={sizing}
+            onEdit={editSizing}
             onApply={(suggestedQuantity) => form.setValue('quantity', suggestedQuantity, { shouldValidate: true })}
           />
         </>
       )}
+      {isEditingSizing && <SizingSheet sizing={sizing} onSave={saveSizing} onClose={() => setIsEditingSizing(false)} />}
     </Screen>
   );
 }

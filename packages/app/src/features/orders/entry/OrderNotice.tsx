@@ -10,11 +10,13 @@ import { isOutcomeUnknown } from './useOrderSubmission';
 interface OrderNoticeProps {
   submission: OrderSubmission;
   preview: QueryState<Schemas['OrderPreview']>;
+  onEditSizing: () => void;
   onOpenOrderBook: () => void;
 }
 
 /** Shows the most urgent of: an order that may exist, a reason that blocks submission, and the last failure. */
-export function OrderNotice({ submission: { error, data: order }, preview, onOpenOrderBook }: OrderNoticeProps) {
+export function OrderNotice({ submission, preview, onEditSizing, onOpenOrderBook }: OrderNoticeProps) {
+  const { error, data: order } = submission;
   const isOnline = useIsOnline();
   const orderBookAction = { label: 'Orders', onPress: onOpenOrderBook };
 
@@ -50,7 +52,12 @@ export function OrderNotice({ submission: { error, data: order }, preview, onOpe
   }
   if (preview.data?.refusal_message) return <Banner message={preview.data.refusal_message} />;
   if (preview.data?.suggested_quantity === 0) {
-    return <Banner message="Your position sizing gives a quantity of 0 at this price. Change it to place an order." />;
+    return (
+      <Banner
+        message="Your position sizing gives a quantity of 0 at this price."
+        action={{ label: 'Change', onPress: onEditSizing }}
+      />
+    );
   }
   if (order?.status === 'rejected') return <Banner tone="error" message={`Order rejected. ${order.status_message}`} />;
   if (isBrokerLinkError(error) || hasErrorCode(error, 'holdings_authorisation_required')) {

@@ -2,55 +2,34 @@ import type { Schemas } from '../../../api';
 import type { SizingPreference } from './useSizingPreference';
 
 import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
-import { useState } from 'react';
 
 import { formatQuantity } from '../../../editors/trading/labels';
 import { ActionRow, Button, Column, formatMoney, Icon, Row, Text } from '../../../ui';
-import { SizingSheet } from './SizingSheet';
-import { useSizingPreference } from './useSizingPreference';
 
 interface SizingRowProps {
   preview: Schemas['OrderPreview'];
+  sizing: SizingPreference;
+  onEdit: () => void;
   onApply: (quantity: number) => void;
 }
 
-export function SizingRow({ preview: { suggested_quantity: quantity, instrument }, onApply }: SizingRowProps) {
-  const { sizing, saveSizing } = useSizingPreference();
-  const [isEditing, setIsEditing] = useState(false);
+export function SizingRow({ preview, sizing, onEdit, onApply }: SizingRowProps) {
+  const { suggested_quantity: quantity, instrument } = preview;
+  const buttonProps = quantity
+    ? { label: 'Use', accessibilityLabel: 'Use suggested quantity', onPress: () => onApply(quantity) }
+    : { label: 'Change', accessibilityLabel: 'Change position sizing', onPress: onEdit };
   return (
-    <>
-      <ActionRow
-        onPress={() => setIsEditing(true)}
-        action={
-          quantity ? (
-            <Button
-              variant="text"
-              label="Use"
-              accessibilityLabel="Use suggested quantity"
-              onPress={() => onApply(quantity)}
-            />
-          ) : (
-            <Button
-              variant="text"
-              label="Change"
-              accessibilityLabel="Change position sizing"
-              onPress={() => setIsEditing(true)}
-            />
-          )
-        }
-      >
-        <Row gap="md">
-          <Icon icon={faSliders} color="accent" />
-          <Column gap="none" isFlexible>
-            <Text variant="strong" color={quantity === 0 ? 'warning' : undefined}>
-              {quantity === null ? 'Position sizing' : `Suggested: ${formatQuantity(quantity, instrument.segment)}`}
-            </Text>
-            <Text variant="caption">{describeSizing(sizing)}</Text>
-          </Column>
-        </Row>
-      </ActionRow>
-      {isEditing && <SizingSheet sizing={sizing} onSave={saveSizing} onClose={() => setIsEditing(false)} />}
-    </>
+    <ActionRow onPress={onEdit} action={<Button variant="text" {...buttonProps} />}>
+      <Row gap="md">
+        <Icon icon={faSliders} color="accent" />
+        <Column gap="none" isFlexible>
+          <Text variant="strong" color={quantity === 0 ? 'warning' : undefined}>
+            {quantity === null ? 'Position sizing' : `Suggested: ${formatQuantity(quantity, instrument.segment)}`}
+          </Text>
+          <Text variant="caption">{describeSizing(sizing)}</Text>
+        </Column>
+      </Row>
+    </ActionRow>
   );
 }
 
