@@ -6,6 +6,7 @@ them as the unions `ServerMessage` and `ClientMessage`.
 
 import json
 from collections.abc import Iterable
+from functools import cache
 from uuid import UUID
 
 from django.db import transaction
@@ -32,7 +33,14 @@ class ServerMessage(serializers.Serializer):
     """Base class of the messages from the server to the app."""
 
     def render_json(self) -> str:
-        return json.dumps(self.data, cls=JSONEncoder, allow_nan=False)
+        data = get_shared_serializer(type(self)).to_representation(self.instance)
+        return json.dumps(data, cls=JSONEncoder, allow_nan=False)
+
+
+@cache
+def get_shared_serializer(message_class: type[ServerMessage]) -> ServerMessage:
+    """Building a serializer's fields takes several times as long as rendering one message with them."""
+    return message_class()
 
 
 class ClientMessage(serializers.Serializer):

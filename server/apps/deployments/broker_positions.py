@@ -88,19 +88,24 @@ def apply_shortfall(position: Position, shortfall: int) -> None:
     if position.shortfall_confirms_at is None:
         return
 
-    price = find_manual_exit_price(position, shortfall)
-    if price is None and now < position.shortfall_confirms_at:
+    order = find_manual_exit(position, shortfall)
+    is_explained = order is not None and now - order.created_at < CONFIRMATION_DELAY
+    if not is_explained and now < position.shortfall_confirms_at:
         return
-    if price is None:
-        quote = get_quote(position.instrument)
-        price = quote.last_price if quote else position.entry_price
-    position.external_exit_value += price * shortfall
+    position.external_exit_value += estimate_exit_price(position, order) * shortfall
     reduce_position(position, shortfall, reason="")
     create_notification(build_external_exit_alert(position, shortfall))
 
 
-def find_manual_exit_price(position: Position, quantity: int) -> float | None:
-    """Return the fill price of an order that was placed in Niyam and explains why `quantity` is missing."""
+def estimate_exit_price(position: Position, order: Order | None) -> float:
+    if order and order.average_price:
+        return order.average_price
+    quote = get_quote(position.instrument)
+    return quote.last_price if quote else position.entry_price
+
+
+def find_manual_exit(position: Position, quantity: int) -> Order | None:
+    """Return the latest order that was placed in Niyam and can explain why `quantity` is missing."""
     entry_order = position.entry_order
     orders = Order.objects.filter(
         user=entry_order.user_id,
@@ -112,4 +117,4 @@ def find_manual_exit_price(position: Position, quantity: int) -> float | None:
         filled_quantity__gte=quantity,
         created_at__gte=position.created_at,
     )
-    return orders.order_by("created_at").values_list("average_price", flat=True).last()
+    return orders.order_by("created_at").last()

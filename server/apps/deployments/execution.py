@@ -1,5 +1,6 @@
 """Turns a tap on an alert into a broker order. `fills` applies what the broker then reports."""
 
+import math
 from dataclasses import replace
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from apps.deployments.choices import DeploymentState, SignalStatus, SkipReason
 from apps.deployments.errors import EntryBlockedError, PaperOnlyError, SignalExecutedError, SignalExpiredError
 from apps.deployments.locks import lock_users
 from apps.deployments.models import Position, Signal
+from apps.deployments.positions import compute_live_deadline
 from apps.deployments.risk import find_account_block, load_risk_status
 from apps.deployments.selectors import get_position, get_signal, select_working_entries
 from apps.orders.checks import get_tradable_price
@@ -76,6 +78,8 @@ def check_entry_allowed(signal: Signal, draft: OrderDraft) -> None:
     deployment = signal.deployment
     if deployment.state != DeploymentState.ACTIVE or deployment.expires_at <= timezone.now():
         raise EntryBlockedError(SkipReason.NOT_ACTIVE.label)
+    if (compute_live_deadline(signal).timestamp or math.inf) <= timezone.now().timestamp():
+        raise SignalExpiredError("It is too late to enter: this position would have to be closed at once.")
     if (
         select_working_entries().filter(bot=signal.bot_id).exists()
         or Position.objects.filter(bot=signal.bot_id, closed_at=None).exists()

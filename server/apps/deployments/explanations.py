@@ -16,7 +16,7 @@ from apps.market.calendars import get_calendar
 from apps.market.candles.reading import load_latest_candles
 from apps.market.futures import resolve_contracts
 from apps.market.models import Instrument
-from apps.market.quotes import QuoteState, get_market_states
+from apps.market.quotes import QuoteState, get_market_states, get_quotes
 from apps.market.selectors import select_listed_instruments
 from apps.strategies.serializers.strategies import StrategyDefinitionSerializer
 from apps.strategies.snapshots import parse_snapshot
@@ -65,7 +65,7 @@ def build_bot_reports(deployment_report: DeploymentReport, bots: Collection[Bot]
     positions = {report.position.bot_id: report for report in deployment_report.open_positions}
     signals = load_pending_signals(deployment)
     contracts = resolve_contracts(select_listed_instruments().filter(id__in=[bot.instrument_id for bot in bots]))
-    market_states = get_market_states()
+    price_states = get_price_states(contracts)
     account_block = find_account_block(deployment.user, load_risk_status(deployment.user, deployment.type))
     block_message = BLOCK_MESSAGES.get(deployment.state) or (account_block.label if account_block else "")
 
@@ -81,7 +81,7 @@ def build_bot_reports(deployment_report: DeploymentReport, bots: Collection[Bot]
             return BotStatus.BLOCKED
         if bot.instrument.symbol not in contracts:
             return BotStatus.NO_CONTRACT
-        status = STATUS_BY_MARKET_STATE[market_states[bot.instrument.exchange]]
+        status = STATUS_BY_MARKET_STATE[price_states[bot.instrument.symbol]]
         return BotStatus.AWAITING_RESET if status == BotStatus.WATCHING and bot.is_awaiting_reset else status
 
     def build_report(bot: Bot) -> BotReport:
@@ -96,6 +96,21 @@ def build_bot_reports(deployment_report: DeploymentReport, bots: Collection[Bot]
         )
 
     return [build_report(bot) for bot in bots]
+
+
+def get_price_states(contracts: dict[str, Instrument]) -> dict[str, QuoteState]:
+    """Return the states by symbol. During a session, a contract that the feed does not stream is stale."""
+    market_states = get_market_states()
+    live_symbols = {
+        symbol for symbol, quote in get_quotes(contracts.values()).items() if quote.state == QuoteState.LIVE
+    }
+
+    def get_state(contract: Instrument) -> QuoteState:
+        if market_states[contract.exchange] == QuoteState.CLOSED:
+            return QuoteState.CLOSED
+        return QuoteState.LIVE if contract.symbol in live_symbols else QuoteState.STALE
+
+    return {symbol: get_state(contract) for symbol, contract in contracts.items()}
 
 
 def load_pending_signals(deployment: Deployment) -> dict[int, Signal]:

@@ -8,7 +8,7 @@ from apps.common.websocket import send_user_message
 from apps.deployments.alerts import build_ended_stop_alert, build_orphaned_stop_alert
 from apps.deployments.messages import DeploymentUpdatedMessage
 from apps.deployments.models import Bot, Position, Signal
-from apps.deployments.positions import build_position, compute_deadline, record_entry
+from apps.deployments.positions import build_position, compute_live_deadline, record_entry
 from apps.deployments.selectors import select_working_stops
 from apps.deployments.valuation import record_exit
 from apps.market.calendars import get_calendar
@@ -28,15 +28,7 @@ def apply_entry_update(order: Order) -> None:
     rules = parse_snapshot(signal.deployment.snapshot).rules
     position = lock_position(entry_order=order)
     if position is None:
-        deadline = compute_deadline(
-            rules,
-            signal.instrument,
-            get_calendar(signal.instrument.exchange),
-            entry_timestamp=signal.triggered_at.timestamp(),
-            is_dynamic=signal.bot.instrument_id != signal.instrument_id,
-            is_paper=False,
-        )
-        position = build_position(signal, order, deadline, charges_broker=order.broker)
+        position = build_position(signal, order, compute_live_deadline(signal), charges_broker=order.broker)
     record_entry(position, rules, quantity=order.filled_quantity, price=order.average_price or signal.price)
     if position.closed_at and position.open_quantity:
         # The first part was exited before the rest of the order filled.

@@ -8,10 +8,12 @@ from django.utils import timezone
 
 from apps.deployments.choices import SignalReason
 from apps.deployments.models import Position, Signal
+from apps.market.calendars import get_calendar
 from apps.market.futures import get_last_entry_date
 from apps.market.models import Instrument
 from apps.orders.models import Order
 from apps.orders.paper import rescale_quantity
+from apps.strategies.snapshots import parse_snapshot
 from engine.calendar import TradingCalendar
 from engine.levels import compute_levels
 from engine.rules import StrategyRules
@@ -52,6 +54,17 @@ def compute_deadline(
     # The backtest exits at the close, but a trader needs time to act on the alert.
     timestamp = last_session.close_timestamp - (0 if is_paper else timing.cutoff_seconds)
     return Deadline(timestamp, SignalReason.CONTRACT_ROLL if is_dynamic else SignalReason.CONTRACT_EXPIRY)
+
+
+def compute_live_deadline(signal: Signal) -> Deadline:
+    return compute_deadline(
+        parse_snapshot(signal.deployment.snapshot).rules,
+        signal.instrument,
+        get_calendar(signal.instrument.exchange),
+        entry_timestamp=signal.triggered_at.timestamp(),
+        is_dynamic=signal.bot.instrument_id != signal.instrument_id,
+        is_paper=False,
+    )
 
 
 def build_position(signal: Signal, entry_order: Order, deadline: Deadline, charges_broker: str) -> Position:

@@ -38,6 +38,7 @@ class Evaluator:
         self.candles = candles_by_timeframe[timeframe]
         self.timeframe = timeframe
         self._cache = OperandCache(candles_by_timeframe, timeframe, calendar)
+        self._condition_results: dict[tuple[Condition, int], bool] = {}
 
     def compute_operand(self, operand: Operand) -> FloatArray:
         """Return one value per candle, NaN where undefined. The array is cached and must not be modified."""
@@ -84,6 +85,13 @@ class Evaluator:
         return compare_series(self._get_series(upper), self._get_series(lower), is_inclusive, is_crossing)
 
     def _is_condition_met(self, condition: Condition, index: int) -> bool:
+        key = (condition, index)
+        is_met = self._condition_results.get(key)
+        if is_met is None:
+            is_met = self._condition_results[key] = self._compare_operands(condition, index)
+        return is_met
+
+    def _compare_operands(self, condition: Condition, index: int) -> bool:
         upper, lower, is_inclusive, is_crossing = build_comparison(condition)
         return compare_values(
             upper=self.get_value(upper, index),

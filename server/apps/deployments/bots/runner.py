@@ -13,9 +13,10 @@ from django.db.models import F, Q
 
 from apps.deployments.bots.changes import Changes
 from apps.deployments.bots.decisions import run_bot
-from apps.deployments.bots.screening import BotRow, has_work, load_bot_rows
+from apps.deployments.bots.screening import has_work, load_bot_rows
 from apps.deployments.bots.states import load_entry_limits, lock_bots
 from apps.deployments.bots.steps import InstrumentRun, StepKind
+from apps.deployments.bots.strategies import DeployedStrategy
 from apps.deployments.models import CandleCursor
 from apps.deployments.selectors import list_segments
 from apps.market.calendars import get_calendars
@@ -87,7 +88,7 @@ def run_isolating_errors(cursors: list[CandleCursor], calendars: Calendars, stal
 def run_cursors(cursors: list[CandleCursor], calendars: Calendars, stale_segments: list[Segment]) -> None:
     """Run the bots of `cursors`, which share their time frame and `announced_until`."""
     rows_by_cursor_id = load_bot_rows(cursors)
-    warm_up_counts = merge_warm_up_counts(row for rows in rows_by_cursor_id.values() for row in rows)
+    warm_up_counts = merge_warm_up_counts({row.strategy for rows in rows_by_cursor_id.values() for row in rows})
     used_cursors = [cursor for cursor in cursors if cursor.id in rows_by_cursor_id]
     runs = load_runs(used_cursors, warm_up_counts, calendars, stale_segments) if used_cursors else []
     run_by_bot_id = {row.id: run for run in runs for row in rows_by_cursor_id[run.cursor.id] if has_work(row, run)}
@@ -103,10 +104,10 @@ def run_cursors(cursors: list[CandleCursor], calendars: Calendars, stale_segment
     mark_processed(cursors, runs)
 
 
-def merge_warm_up_counts(bots: Iterable[BotRow]) -> dict[Timeframe, int]:
+def merge_warm_up_counts(strategies: Iterable[DeployedStrategy]) -> dict[Timeframe, int]:
     counts: dict[Timeframe, int] = {}
-    for bot in bots:
-        for timeframe, count in bot.strategy.warm_up_counts.items():
+    for strategy in strategies:
+        for timeframe, count in strategy.warm_up_counts.items():
             counts[timeframe] = max(count, counts.get(timeframe, 0))
     return counts
 

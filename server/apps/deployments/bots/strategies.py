@@ -1,7 +1,7 @@
 """A worker's cache of parsed snapshots, which is never stale because a deployment's snapshot never changes."""
 
 from collections.abc import Collection
-from typing import NamedTuple
+from dataclasses import dataclass
 from uuid import UUID
 
 from apps.deployments.models import Deployment
@@ -13,7 +13,8 @@ from engine.timeframes import Timeframe
 MAX_CACHED_COUNT = 50_000
 
 
-class DeployedStrategy(NamedTuple):
+@dataclass(frozen=True, slots=True, eq=False)
+class DeployedStrategy:
     user_id: UUID
     name: str
     rules: StrategyRules

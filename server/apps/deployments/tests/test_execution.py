@@ -60,6 +60,23 @@ def test_entry_alert_expires_after_five_minutes(trader, market, raise_entry_aler
     assert post_execution(trader, signal).data["code"] == "signal_expired"
 
 
+def test_entry_alert_cannot_be_executed_after_the_square_off(trader, market, raise_entry_alert):
+    signal = raise_entry_alert(square_off_time=time(10, 2))
+    market.close_candle(500)
+
+    assert post_execution(trader, signal).data["code"] == "signal_expired"
+
+
+def test_partly_filled_entry_opens_a_smaller_position_and_is_not_executed_again(trader, raise_entry_alert):
+    signal = raise_entry_alert()
+    trader.linked.script(outcomes=["partial_fill"])
+    post_execution(trader, signal)
+    trader.post_cancellation(Order.objects.get())
+
+    assert post_execution(trader, signal).data["code"] == "signal_already_executed"
+    assert Position.objects.get().quantity == trader.get_position_quantity() == 5
+
+
 def test_alert_can_be_executed_again_after_its_order_ended_unfilled(trader, raise_entry_alert):
     signal = raise_entry_alert()
     post_execution(trader, signal, order_type="limit", limit_price=495)
@@ -164,6 +181,19 @@ def test_filled_stop_loss_order_closes_the_position(trader, open_live_position):
 
     assert Position.objects.values_list("exit_reason", "gross_pnl").get() == ("stop_loss", -110)
     assert not trader.user.notifications.filter(kind="warning").exists()
+
+
+def test_exit_sends_only_what_a_partly_filled_stop_left(trader, market, open_live_position):
+    position = open_live_position()
+    trader.add_position(30)
+    trader.linked.script(outcomes=["partial_fill"])
+    post_stop_loss(trader, position)
+    trader.set_price(489)
+    market.publish_tick(489)
+
+    response = post_execution(trader, Signal.objects.get(kind="exit"))
+
+    assert (response.data["filled_quantity"], trader.get_position_quantity()) == (5, 30)
 
 
 def test_exit_cancels_the_stop_loss_order_without_a_warning(trader, market, open_live_position):
