@@ -3,7 +3,8 @@ import os
 from typing import Any
 
 from celery import Celery
-from celery.signals import setup_logging, worker_process_init
+from celery.signals import setup_logging, task_postrun, worker_process_init
+from django.db import close_old_connections
 
 GC_ALLOCATION_THRESHOLD = 50_000
 
@@ -24,3 +25,9 @@ def tune_garbage_collector(**_: Any) -> None:
     """With the defaults, one batch of bots triggers several scans of every object that the imports created."""
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
+@worker_process_init.connect
+def release_connections_after_tasks(**_: Any) -> None:
+    """Return each task's connection to the pool, which replaces it if PostgreSQL has restarted."""
+    task_postrun.connect(close_old_connections)

@@ -3,7 +3,8 @@ from functools import cache
 from django.conf import settings
 from redis import Redis
 
-TIMEOUT_SECONDS = 5
+# An order makes several calls, which must all time out within the app's 15 s.
+TIMEOUT_SECONDS = 3
 
 
 @cache

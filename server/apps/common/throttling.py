@@ -32,7 +32,7 @@ def count_request(rate_setting_name: str, identity: str) -> int:
 
 
 def count_request_fail_open(rate_setting_name: str, identity: str) -> int:
-    """Like `count_request`, but allows the request while Redis is down, so that a trader can still exit a position."""
+    """Like `count_request`, but allows the request while Redis is down, so that a trader can still cancel an order."""
     try:
         return count_request(rate_setting_name, identity)
     except RedisError as error:

@@ -31,7 +31,7 @@ class LivenessView(PublicAPIView):
 class ReadinessView(PublicAPIView):
     @extend_schema(responses=REPORT_RESPONSES)
     def get(self, request: Request) -> Response:
-        """For a load balancer: fails only without PostgreSQL, because traders can exit positions without the rest."""
+        """For a load balancer: fails only without PostgreSQL, because traders can cancel orders without the rest."""
         report = build_health_report()
         return build_report_response(report, is_passing=report.is_database_reachable)
 

@@ -29,6 +29,9 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
+# By default a worker closes its connection pool after every task, and several tasks run each second.
+CELERY_DB_REUSE_MAX = 10_000
+
 CELERY_BEAT_SCHEDULE = {
     **ACCOUNTS_BEAT_SCHEDULE,
     **BACKTESTS_BEAT_SCHEDULE,
