@@ -1,5 +1,6 @@
 """Runs live scanners. `Scanner.next_run_at`, under the row lock, makes each scheduled run happen at most once."""
 
+import logging
 import time
 from datetime import timedelta
 from uuid import UUID
@@ -16,6 +17,8 @@ from apps.scanners.scanning import CANDLE_STORAGE_DELAY_SECONDS
 from apps.scanners.schedule import build_schedule
 from apps.scanners.services import save_scanner
 from engine.ist import to_date, to_datetime, to_timestamp
+
+logger = logging.getLogger(__name__)
 
 RETRY_DELAY_SECONDS = 60
 MAX_DELAY_AFTER_CLOSE_SECONDS = 180
@@ -47,8 +50,11 @@ def run_due_scanner(scanner_id: UUID | str) -> None:
     except QuotaExceededError:
         next_timestamp = schedule.get_next_timestamp(to_timestamp(to_date(now) + timedelta(days=1)))
         notices.notify_quota_exhausted(scanner)
-    except ScanFailedError as error:
+    except Exception as error:
+        is_expected = isinstance(error, ScanFailedError)
+        if not is_expected:
+            logger.exception("The live run of scanner %s failed", scanner.id)
         next_timestamp = min(next_timestamp, now + RETRY_DELAY_SECONDS)
         if now >= due_timestamp + RETRY_DELAY_SECONDS:
-            notices.notify_failure(scanner, str(error.detail))
+            notices.notify_failure(scanner, str(error) if is_expected else "Something went wrong on our side.")
     save_scanner(scanner, next_timestamp)

@@ -55,7 +55,7 @@ def load_spellings() -> dict[str, str]:
 
 
 def split_entries(text: str) -> list[str]:
-    lines = [line for line in normalize_text(text).splitlines() if line.strip()]
+    lines = [line.strip(" ") for line in normalize_text(text).splitlines() if line.strip()]
     cells = read_symbol_column(lines) or read_spreadsheet_cells(lines) or SEPARATORS.split(" ".join(lines))
     return [match[0] for cell in cells if (match := ENTRY_CORE.search(cell))]
 
@@ -66,10 +66,12 @@ def normalize_text(text: str) -> str:
 
 
 def read_symbol_column(lines: list[str]) -> list[str]:
-    """Return the cells below a header such as "Symbol", or none if there is no such header."""
-    for line_index, line in enumerate(lines[:MAX_HEADER_LINE_COUNT]):
-        rows = csv.reader(lines[line_index:], delimiter=max(TABLE_DELIMITERS, key=line.count), skipinitialspace=True)
-        header = next(rows)
+    """Return the cells below a header such as "Symbol", or none if `lines` hold no valid table with such a header."""
+    for line_index in range(min(len(lines), MAX_HEADER_LINE_COUNT)):
+        try:
+            header, *rows = parse_table(lines[line_index:])
+        except csv.Error:
+            continue
         for column_index, cell in enumerate(header):
             if not SYMBOL_HEADER.fullmatch(cell.strip()):
                 continue
@@ -77,6 +79,12 @@ def read_symbol_column(lines: list[str]) -> list[str]:
                 return SEPARATORS.split(" ".join(lines[:line_index] + lines[line_index + 1 :]))
             return [row[column_index] if column_index < len(row) else " ".join(row) for row in rows]
     return []
+
+
+def parse_table(lines: list[str]) -> list[list[str]]:
+    """The delimiter is the first line's, or the second's if a quoted header cell contains a line break."""
+    delimiter = max(TABLE_DELIMITERS, key=lambda candidate: [line.count(candidate) for line in lines[:2]])
+    return list(csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True))
 
 
 def read_spreadsheet_cells(lines: list[str]) -> list[str]:

@@ -3,12 +3,12 @@
 import math
 import time
 from collections import defaultdict
-from collections.abc import Collection, Mapping
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import Any
 
 from apps.market.calendars import get_calendars
-from apps.market.candles.reading import load_latest_candles
+from apps.market.candles.reading import CandlesByTimeframe, load_latest_candles
 from apps.market.candles.recent import get_last_close_timestamp
 from apps.market.futures import resolve_contracts
 from apps.market.models import Instrument
@@ -68,50 +68,41 @@ def scan_exchange(
     # A candle during which the feed stopped lacks its last minutes, so it must not count as closed.
     as_of = min(now, get_last_close_timestamp(contracts.values()) or now) if is_feed_stale else now
     operands = list_operands(group)
-    evaluators = load_evaluators(contracts.values(), operands, timeframe, calendar, as_of)
-    candle_timestamp = max((evaluator.candles.timestamp.item(-1) for evaluator in evaluators.values()), default=0)
+    candle_counts = get_warm_up_counts(operands, timeframe)
+    candle_counts[timeframe] = max(candle_counts[timeframe], SPARKLINE_CANDLE_COUNT)
+    histories = load_latest_candles(contracts.values(), candle_counts, as_of=as_of)
+    last_timestamps = {
+        symbol: history[timeframe].timestamp.item(-1) for symbol, history in histories.items() if history[timeframe]
+    }
+    candle_timestamp = max(last_timestamps.values(), default=0)
 
-    matched_contracts = {}
+    matched_evaluators = {}
     for symbol, contract in contracts.items():
-        evaluator = evaluators.get(contract.symbol)
-        if evaluator is None:
+        history = histories[contract.symbol]
+        evaluator = Evaluator(history, timeframe, calendar)
+        if contract.symbol not in last_timestamps:
             result.skipped_symbols[SkipReason.NO_CANDLES].append(symbol)
-        elif evaluator.candles.timestamp[-1] < candle_timestamp:
+        elif last_timestamps[contract.symbol] < candle_timestamp:
             result.skipped_symbols[SkipReason.NO_LATEST_CANDLE].append(symbol)
         elif evaluator.is_group_met(group):
-            matched_contracts[symbol] = contract
+            matched_evaluators[symbol] = evaluator
             result.scanned_count += 1
-        elif has_undefined_operand(evaluator, group):
+        elif is_history_short(history, candle_counts) and has_undefined_operand(evaluator, group):
             result.skipped_symbols[SkipReason.INSUFFICIENT_HISTORY].append(symbol)
         else:
             result.scanned_count += 1
 
-    quotes = get_quotes(matched_contracts.values())
-    result.matches += [
-        build_match(symbol, contract, quotes[contract.symbol], evaluators[contract.symbol], operands)
-        for symbol, contract in matched_contracts.items()
-    ]
+    quotes = get_quotes(contracts[symbol] for symbol in matched_evaluators)
+    for symbol, evaluator in matched_evaluators.items():
+        contract = contracts[symbol]
+        result.matches.append(build_match(symbol, contract, quotes[contract.symbol], evaluator, operands))
     result.candle_timestamp = max(result.candle_timestamp, candle_timestamp)
-    if evaluators and (is_feed_stale or candle_timestamp < get_expected_candle_timestamp(calendar, timeframe, now)):
-        result.is_delayed = True
+    if last_timestamps:
+        result.is_delayed |= is_feed_stale or candle_timestamp < get_expected_candle_timestamp(calendar, timeframe, now)
 
 
-def load_evaluators(
-    contracts: Collection[Instrument],
-    operands: list[Operand],
-    timeframe: Timeframe,
-    calendar: TradingCalendar,
-    as_of: float,
-) -> dict[str, Evaluator]:
-    """Return an evaluator for each contract that has candles, by the contract's symbol."""
-    candle_counts = get_warm_up_counts(operands, timeframe)
-    candle_counts[timeframe] = max(candle_counts[timeframe], SPARKLINE_CANDLE_COUNT)
-    loaded_candles = load_latest_candles(contracts, candle_counts, as_of=as_of)
-    return {
-        symbol: Evaluator(candles_by_timeframe, timeframe, calendar)
-        for symbol, candles_by_timeframe in loaded_candles.items()
-        if candles_by_timeframe[timeframe]
-    }
+def is_history_short(history: CandlesByTimeframe, candle_counts: Mapping[Timeframe, int]) -> bool:
+    return any(len(history[timeframe]) < candle_count for timeframe, candle_count in candle_counts.items())
 
 
 def build_match(

@@ -2,11 +2,11 @@
 
 from collections.abc import Collection
 
+import numpy as np
 from django.db.models import Max, OuterRef, Subquery
 
 from apps.market.candles.binary_query import execute_binary
-from apps.market.candles.packing import RECORD_TYPE, decode_candles, pack_candles
-from apps.market.candles.series import sort_unique_candles
+from apps.market.candles.packing import RECORD_TYPE, pack_candles, unpack_candles
 from apps.market.models import Instrument, RecentCandle
 from engine.arrays import IntArray
 from engine.candles import Candles
@@ -30,10 +30,12 @@ def read_recent_candles(instruments: Collection[Instrument], end_timestamp: int)
     """Return the unpacked 1m candles that start before `end_timestamp`, by instrument id."""
     price_scales = {instrument.id: instrument.price_scale for instrument in instruments}
     rows = execute_binary(SELECT_SQL, instrument_ids=list(price_scales), end_timestamp=end_timestamp)
-    return {
-        instrument_id: sort_unique_candles(decode_candles(data, price_scales[instrument_id]))
-        for instrument_id, data in rows
-    }
+    return {instrument_id: decode_unsorted_candles(data, price_scales[instrument_id]) for instrument_id, data in rows}
+
+
+def decode_unsorted_candles(data: bytes, price_scale: int) -> Candles:
+    records = np.frombuffer(data, RECORD_TYPE)
+    return unpack_candles(records.take(records["timestamp"].argsort()), price_scale)
 
 
 def get_last_close_timestamp(instruments: Collection[Instrument]) -> int | None:

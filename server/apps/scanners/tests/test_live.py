@@ -1,4 +1,5 @@
 from datetime import date, datetime, time
+from unittest.mock import patch
 
 import pytest
 
@@ -174,6 +175,16 @@ def test_failed_run_is_retried_when_the_prices_arrive(user, run_beat):
     run_beat("10:17")
 
     assert list_run_times(scanner) == ["10:15"]
+
+
+def test_crashed_run_is_not_retried_at_once(user, run_beat):
+    create_stock()
+    create_live_scanner(user)
+
+    with patch("apps.scanners.runs.scan_universe", side_effect=RuntimeError) as scan_universe:
+        run_beat("10:15", "10:15")
+
+    assert (scan_universe.call_count, get_used_quota(user)) == (1, 0)
 
 
 def test_plan_expiry_stops_the_scanner(user, run_beat):

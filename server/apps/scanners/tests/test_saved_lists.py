@@ -33,6 +33,7 @@ def parse_text(api_client, text):
         "1. TCS\n2) M&M\n\u2022 *BAJAJ-AUTO*",
         "Symbol\nTCS\nM&M, BAJAJ-AUTO",
         'My stocks\nCompany Name,Symbol,LTP\n"Tata, Oil",TCS,"3,900.50"\nMahindra,M&M,2\n,,\nBajaj,BAJAJ-AUTO,9',
+        '"SYMBOL \n","OPEN \n"\n"TCS","3,900"\n"M&M","2"\n"BAJAJ-AUTO","9"',
         "Instrument\tQty.\r\nTCS\t10\r\nM&M\t5\r\nBAJAJ-AUTO\t1",
     ],
 )
@@ -50,6 +51,10 @@ def test_word_of_a_spreadsheet_cell_is_not_a_symbol(api_client):
     result = parse_text(api_client, "TCS\tSoftware\nM&M\tOil and Gas")
 
     assert result == {"symbols": ["TCS", "M&M"], "unknown_entries": ["SOFTWARE", "OIL AND GAS"]}
+
+
+def test_unclosed_quote_in_a_table_loses_no_symbol(api_client):
+    assert parse_text(api_client, 'Symbol,Note\nTCS,"good\nM&M,fine')["symbols"] == ["TCS", "M&M"]
 
 
 def test_futures_root_means_its_dynamic_contract(api_client):

@@ -1,8 +1,9 @@
 import type { ScanRun } from '../queries';
 
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Column, Divider, formatCount, formatRecentTime, Row, Sheet, Text } from '../../../ui';
+import { Banner, Column, Divider, formatCount, formatRecentTime, Row, Sheet, SPACING, Text } from '../../../ui';
 import { formatCandle, formatMatchCounts } from '../formatting';
 import { ConvertButton } from './ConvertButton';
 
@@ -16,7 +17,7 @@ export function RunSummary({ scannerName, run }: RunSummaryProps) {
   return (
     <>
       {run.is_delayed && <Banner message="Prices were delayed, so this scan may not have used the latest candle." />}
-      <Column isPadded gap="xs">
+      <Column gap="xs" style={styles.summary}>
         <Row isWrapping gap="none" justify="space-between">
           <Text variant="title" role="heading">
             {formatMatchCounts(run)}
@@ -49,3 +50,7 @@ export function RunSummary({ scannerName, run }: RunSummaryProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});
