@@ -3,10 +3,11 @@ from uuid import UUID
 from django.db import transaction
 
 from apps.accounts.models import User
+from apps.accounts.services import lock_user
 from apps.scanners.errors import SavedListInUseError, ScannerLimitError
 from apps.scanners.models import SavedList
 from apps.scanners.selectors import get_saved_list
-from apps.scanners.services import lock_user, save_scanner
+from apps.scanners.services import save_scanner
 
 MAX_SAVED_LIST_COUNT = 50
 

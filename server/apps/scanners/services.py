@@ -10,6 +10,7 @@ from django.db import transaction
 from rest_framework.exceptions import ValidationError
 
 from apps.accounts.models import User
+from apps.accounts.services import lock_user
 from apps.common.websocket import send_user_message
 from apps.plans.services import require_active_plan
 from apps.scanners.errors import ScannerLimitError
@@ -93,8 +94,3 @@ def save_scanner(scanner: Scanner, next_run_timestamp: float | None = None) -> N
 
 def announce_update(scanner: Scanner) -> None:
     send_user_message(scanner.user_id, ScannerUpdatedMessage({"scanner_id": scanner.id}))
-
-
-def lock_user(user: User) -> None:
-    """Serialize the checks of one user's limits."""
-    User.objects.select_for_update(no_key=True).only("id").get(id=user.id)
