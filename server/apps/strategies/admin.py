@@ -46,5 +46,5 @@ class StrategyTemplateAdmin(LibraryAdmin):
     fieldsets = [
         (None, {"fields": ["id", "category", "position", "is_published"]}),
         ("Explanation", {"fields": ["summary", "how_it_works", "when_it_fails"]}),
-        ("Strategy", {"fields": DEFINITION_FIELD_NAMES}),
+        ("Strategy", {"fields": tuple(DEFINITION_FIELD_NAMES)}),
     ]

@@ -57,8 +57,8 @@ def fit_row(row: list[str], column_count: int, line_number: int) -> list[str]:
 def refuse_invalid_cells(cells: pd.Series, is_invalid: pd.Series, problem: str) -> None:
     """Raise an error that names the line, column and text of the first invalid cell, if there is one."""
     if is_invalid.any():
-        line_number = is_invalid.idxmax()
-        raise CandleDataError(f"line {line_number}: {cells.name} {cells[line_number]!r:.60} {problem}")
+        line_number, text = next(cells[is_invalid].items())
+        raise CandleDataError(f"line {line_number}: {cells.name} {text!r:.60} {problem}")
 
 
 def find_empty_rows(table: pd.DataFrame) -> pd.Series:
