@@ -60,7 +60,7 @@ test('shows a live price in the header and on the chart', async ({ page, request
   await request.put(`${CONTROL_URL}/prices/${encodeURIComponent('M&M')}`, { data: { prices: [price] } });
 
   await expect(lastPrice).toHaveText(`₹${expected}`);
-  await expect(page.getByTestId('chart-legend')).toContainText(expected);
+  await expect(page.getByTestId('chart-legend')).toContainText(`C${price.toFixed(2)}`);
 });
 
 test('pans into older history', async ({ page }) => {
