@@ -3,7 +3,7 @@ from config.settings.environment import env
 # How long a live entry alert can be executed. A candle that is checked later than this raises no entry.
 ENTRY_ALERT_WINDOW_SECONDS = 300
 # The number of worker processes that one candle close can occupy.
-BOT_PARALLELISM = env.int("BOT_PARALLELISM", default=4)
+BOT_PARALLELISM = env.int("BOT_PARALLELISM", default=2)
 # How long before the open a user with a live deployment is reminded of an expired broker login.
 RELINK_REMINDER_MINUTES = 30
 
