@@ -9,7 +9,8 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstac
 import { version as appVersion } from '../../package.json';
 import { userIdAtom } from '../state/session';
 
-const MAX_PERSISTED_QUERY_COUNT = 100;
+// A query's kind is the first element of its key. One limit for all kinds would let charts evict the portfolio.
+export const MAX_QUERY_COUNT_PER_KIND = 25;
 
 /** Query options that keep the query's data on the phone, so that it can be shown offline after a cold start. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
@@ -55,11 +56,16 @@ function getPersisterOptions({ queryClient, storage, store }: PersistenceOptions
   return { queryClient, persister, buster: `${appVersion}:${userId}` };
 }
 
-/** Keeps the most recently updated queries, without the errors of failed refetches. */
+/** Keeps the most recently updated queries of each kind, without the errors of failed refetches. */
 function serializeClient(client: PersistedClient): string {
+  const countByKind = new Map<unknown, number>();
   const queries = [...client.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .slice(0, MAX_PERSISTED_QUERY_COUNT)
+    .filter(({ queryKey: [kind] }) => {
+      const count = (countByKind.get(kind) ?? 0) + 1;
+      countByKind.set(kind, count);
+      return count <= MAX_QUERY_COUNT_PER_KIND;
+    })
     .map((query) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
