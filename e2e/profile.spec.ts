@@ -11,17 +11,13 @@ import {
   pressButton,
   readEmailCode,
   signInWithEmail,
+  signOut,
   test,
 } from './support';
 import { createBrokerAccount, linkBrokerAccount, submitBrokerLogin } from './support/brokers';
 import { endTrial } from './support/plans';
 
 const getSignInButton = (page: Page) => page.getByRole('button', { name: 'Continue with email' });
-
-async function signOut(page: Page) {
-  await pressButton(page, 'Sign out of this phone');
-  await pressButton(page, 'Sign out');
-}
 
 async function signUpWithBroker(page: Page) {
   await page.goto('/');
@@ -114,6 +110,25 @@ test('an expired trial is explained in place of the Builder', async ({ page, ses
   await pressButton(page, 'Create a strategy');
 
   await expect(getVisibleText(page, 'Your plan has expired')).toBeVisible();
+});
+
+test('on an expired trial, Scan shows the plan message and the order book still loads', async ({
+  page,
+  session,
+  openApp,
+}) => {
+  await endTrial(session);
+  await openApp();
+  await openTab(page, 'Scanners');
+  await pressButton(page, 'Pick a ready-made scan');
+  await pressButton(page, /^Oversold/);
+
+  await pressButton(page, 'Scan');
+
+  await expect(getVisibleText(page, 'Your plan has expired')).toBeVisible();
+  await page.reload();
+  await openTab(page, 'Orders');
+  await expect(getVisibleText(page, 'No orders today')).toBeVisible();
 });
 
 test('a deleted account is gone at the next sign-in', async ({ page, session, openApp }) => {

@@ -34,6 +34,12 @@ export async function signInWithEmail(page: Page, email: string): Promise<void> 
   await page.getByLabel('6-digit code').fill(readEmailCode(email));
 }
 
+/** Goes from Profile to the Sign-in screen. */
+export async function signOut(page: Page) {
+  await pressButton(page, 'Sign out of this phone');
+  await pressButton(page, 'Sign out');
+}
+
 /** Makes requests fail at once, and the WebSocket from the next reload. Returns a function that ends the outage. */
 export async function simulateServerOutage(page: Page): Promise<() => void> {
   let isDown = true;

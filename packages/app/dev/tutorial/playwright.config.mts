@@ -9,7 +9,7 @@ export default defineConfig({
   ...e2eConfig,
   testMatch: 'recordTutorial.ts',
   outputDir: path.join(ROOT_DIRECTORY, 'test-results'),
-  timeout: 600_000,
+  timeout: 900_000,
   use: { ...e2eConfig.use, viewport: { width: 390, height: 620 }, deviceScaleFactor: 2, colorScheme: 'dark' },
   webServer: [e2eConfig.webServer ?? []]
     .flat()

@@ -10,8 +10,8 @@ import { CAPTION_HEIGHT, CHAPTERS, renderAppFrame, renderTitleFrame } from './fr
 const FRAME_RATE = 25;
 const FRAME_SECONDS = 1 / FRAME_RATE;
 const TITLE_SECONDS = 4;
-const CAPTION_SECONDS = 3.6;
-const STEP_SECONDS = 0.6;
+const CAPTION_SECONDS = 4.4;
+const STEP_SECONDS = 1;
 const TAP_RADII = [44, 36, 30, 26, 23];
 const TAP_SECONDS = 0.36;
 const SCROLL_FRAME_COUNT = 16;
