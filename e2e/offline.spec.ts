@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import {
   createEmailAddress,
   expect,
-  getVisibleText,
   launchApp,
   openTab,
   pressButton,
@@ -20,15 +19,20 @@ const POSITION_TEXT = /^7 shares at/;
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
+/** Excludes the tabs behind the current one, which have banners of their own. */
+function getScreenText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
 /** The phone saves its cache at most once a second. */
 async function waitUntilCached(page: Page, text: string) {
   await expect.poll(() => page.evaluate(() => localStorage.getItem('storage:queries'))).toContain(text);
 }
 
 async function expectCachedText(page: Page, text: string | RegExp) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await expect(getVisibleText(page, /^Last updated/)).toBeVisible();
-  await expect(getVisibleText(page, 'You are offline')).toBeVisible();
+  await expect(getScreenText(page, text).first()).toBeVisible();
+  await expect(getScreenText(page, /^Last updated/)).toBeVisible();
+  await expect(getScreenText(page, 'You are offline')).toBeVisible();
 }
 
 test.beforeEach(async ({ page, api, session }) => {
@@ -49,7 +53,7 @@ test.beforeEach(async ({ page, api, session }) => {
   });
   await launchApp(page, { session: JSON.stringify(session), ...brokerToken });
   await openTab(page, 'Portfolio');
-  await expect(getVisibleText(page, POSITION_TEXT)).toBeVisible();
+  await expect(getScreenText(page, POSITION_TEXT)).toBeVisible();
 });
 
 test('in airplane mode, Portfolio shows cached data with its time, and no order is sent now or later', async ({
@@ -70,8 +74,10 @@ test('in airplane mode, Portfolio shows cached data with its time, and no order 
 });
 
 test('backtest, deploy and scan are disabled in airplane mode', async ({ page, context }) => {
+  await openTab(page, 'Scanners');
+  await getButton(page, 'Build your own').waitFor();
   await openTab(page, 'Strategies');
-  await expect(getVisibleText(page, STRATEGY_NAME)).toBeVisible();
+  await expect(getScreenText(page, STRATEGY_NAME)).toBeVisible();
 
   await context.setOffline(true);
 
@@ -79,7 +85,7 @@ test('backtest, deploy and scan are disabled in airplane mode', async ({ page, c
   for (const name of ['Backtest', 'Paper Trade', 'Deploy Live']) await expect(getButton(page, name)).toBeDisabled();
   await pressButton(page, 'Back');
   await openTab(page, 'Scanners');
-  await pressButton(page, /^Build/);
+  await pressButton(page, 'Build your own');
   await expect(getButton(page, 'Scan')).toBeDisabled();
 });
 
@@ -87,7 +93,7 @@ test('a cold start without the server keeps the session and shows cached data un
   await openTab(page, 'Technicals');
   await page.getByRole('searchbox').fill(SYMBOL);
   await pressButton(page, /^M&M, /);
-  await expect(getVisibleText(page, 'Oscillators').first()).toBeVisible();
+  await expect(getScreenText(page, 'Oscillators').first()).toBeVisible();
   await pressButton(page, 'Back');
   await openTab(page, 'Strategies');
   await waitUntilCached(page, STRATEGY_NAME);
@@ -103,7 +109,7 @@ test('a cold start without the server keeps the session and shows cached data un
   await openTab(page, 'Portfolio');
   await expectCachedText(page, POSITION_TEXT);
   endOutage();
-  await expect(getVisibleText(page, /You are offline|Last updated/)).toHaveCount(0, { timeout: 60_000 });
+  await expect(getScreenText(page, /You are offline|Last updated/)).toHaveCount(0, { timeout: 60_000 });
 });
 
 test("the next user of the phone finds none of the previous user's cache", async ({ page }) => {
@@ -118,7 +124,7 @@ test("the next user of the phone finds none of the previous user's cache", async
   await page.reload();
   await openTab(page, 'Strategies');
 
-  await expect(getVisibleText(page, 'You are offline')).toBeVisible();
+  await expect(getScreenText(page, 'You are offline')).toBeVisible();
   await expect(page.getByText(STRATEGY_NAME)).toHaveCount(0);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(STRATEGY_NAME);
 });
