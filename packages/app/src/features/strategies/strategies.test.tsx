@@ -31,6 +31,7 @@ function renderStrategies(initialStrategies: Strategy[] = [], backtests: Schemas
     storeStrategy(buildStrategy({ id: 'copy', name: 'The copy' })),
   );
   respond('GET /backtests', { results: backtests, next_cursor: null });
+  respond('GET /deployments', { results: [], next_cursor: null });
   respond('GET /library', [{ id: 'first-steps', name: 'First steps', description: 'Easy.', templates: [TEMPLATE] }]);
   respond('GET /library/{template_id}', TEMPLATE);
   respond('POST /library/{template_id}/use', () => storeStrategy(buildStrategy({ is_draft: true })));
