@@ -11,6 +11,8 @@ type QuoteListener = (quote: Quote) => void;
 export interface QuoteSubscriptions {
   /** Calls `listener` with the symbol's current quote, and then with every change. */
   subscribe(symbol: string, listener: QuoteListener): Unsubscribe;
+  /** While paused, the listeners stay but the server sends no quote. */
+  setPaused(isPaused: boolean): void;
 }
 
 interface Topic {
@@ -21,13 +23,15 @@ interface Topic {
 /** Keeps the server's list of symbols equal to those that have a listener. */
 export function createQuoteSubscriptions(socket: Pick<Socket, 'send' | 'subscribe'>): QuoteSubscriptions {
   const topics = new Map<string, Topic>();
+  let isPaused = false;
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
 
   function sendSymbols() {
     topics.forEach((topic, symbol) => {
       if (topic.listeners.size === 0) topics.delete(symbol);
     });
-    socket.send({ type: 'subscribe_quotes', symbols: [...topics.keys()].slice(-MAX_SUBSCRIBED_SYMBOL_COUNT) });
+    const symbols = isPaused ? [] : [...topics.keys()].slice(-MAX_SUBSCRIBED_SYMBOL_COUNT);
+    socket.send({ type: 'subscribe_quotes', symbols });
   }
 
   /** The rows of a list mount together, and share one message. */
@@ -49,6 +53,10 @@ export function createQuoteSubscriptions(socket: Pick<Socket, 'send' | 'subscrib
   });
 
   return {
+    setPaused(value) {
+      isPaused = value;
+      if (topics.size > 0) sendSymbols();
+    },
     subscribe(symbol, listener) {
       if (!topics.has(symbol)) scheduleSync();
       const topic = topics.get(symbol) ?? { listeners: new Set() };

@@ -6,7 +6,7 @@ import type { ApiClient } from './client';
 import type { QuoteSubscriptions } from './quoteSubscriptions';
 import type { Socket } from './socket';
 
-import { QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'jotai';
 import { AppState } from 'react-native';
 
@@ -60,13 +60,17 @@ export async function restoreRuntime({ services, store, queryClient, auth }: Run
 }
 
 /** Tracks the network, and catches up with the server whenever the connection or the app returns. */
-export function watchConnection({ services, store, queryClient, socket }: Runtime): Unsubscribe {
+export function watchConnection({ services, store, queryClient, socket, quoteSubscriptions }: Runtime): Unsubscribe {
   function resynchronize() {
     socket.reconnectNow();
     refetchQueries(queryClient);
   }
 
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', (state) => {
+    // The foreground service keeps timers running, so polling and prices would drain the battery in the background.
+    focusManager.setFocused(state !== 'background');
+    quoteSubscriptions.setPaused(state === 'background');
     if (state === 'active') resynchronize();
   });
   return combineUnsubscribes([

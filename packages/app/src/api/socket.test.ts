@@ -1,3 +1,8 @@
+import type { AppStateStatus } from 'react-native';
+
+import { QueryObserver } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
 import { buildSession } from '../../dev/testing/builders';
 import { createSignedInRuntime } from '../../dev/testing/runtime';
 import { isOnlineAtom, isServerReachableAtom, isSocketConnectedAtom } from '../state/connection';
@@ -109,4 +114,33 @@ test('the socket stays closed after the session stops', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(transport.getOpenSocketCount()).toBe(0);
+});
+
+describe('in the background', () => {
+  function changeAppState(state: AppStateStatus) {
+    jest.mocked(AppState.addEventListener<'change'>).mock.calls.forEach(([, listener]) => listener(state));
+  }
+
+  beforeEach(() => jest.clearAllMocks());
+
+  test('prices pause until the app returns', async () => {
+    const { quoteSubscriptions, transport } = await createConnectedRuntime();
+    quoteSubscriptions.subscribe('INFY', jest.fn());
+
+    changeAppState('background');
+    changeAppState('active');
+
+    expect(transport.sentMessages.slice(-2)).toMatchObject([{ symbols: [] }, { symbols: ['INFY'] }]);
+  });
+
+  test('queries do not poll', async () => {
+    const { queryClient } = await createConnectedRuntime();
+    const queryFn = jest.fn(async () => null);
+    new QueryObserver(queryClient, { queryKey: ['polled'], queryFn, refetchInterval: 1000 }).subscribe(jest.fn());
+
+    changeAppState('background');
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(queryFn).toHaveBeenCalledTimes(1);
+  });
 });
