@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db import transaction
 from django.dispatch import receiver
 
 from apps.brokers.tasks import sync_kite_instruments
@@ -8,4 +9,4 @@ from apps.market.events import instruments_synced
 
 @receiver(instruments_synced)
 def queue_kite_sync(**_: Any) -> None:
-    sync_kite_instruments.delay_on_commit()
+    transaction.on_commit(sync_kite_instruments.delay)

@@ -71,8 +71,8 @@ def decode_quotes(payload: bytes | str) -> list[Quote]:
 
 def record_feed_heartbeat(exchanges: Iterable[Exchange] = Exchange) -> None:
     """Record that the feed is receiving the prices of `exchanges` now."""
-    if heartbeats := {exchange.value: time.time() for exchange in exchanges}:
-        get_redis_client().hset(HEARTBEATS_KEY, mapping=heartbeats)
+    if names := [exchange.value for exchange in exchanges]:
+        get_redis_client().hset(HEARTBEATS_KEY, mapping=dict.fromkeys(names, time.time()))
 
 
 def get_market_states(calendars: dict[Exchange, TradingCalendar] | None = None) -> dict[Exchange, QuoteState]:

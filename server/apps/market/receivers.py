@@ -1,5 +1,6 @@
 from typing import Any
 
+from django.db import transaction
 from django.db.models.signals import post_delete, post_save
 from django.dispatch import receiver
 from django.utils import timezone
@@ -12,4 +13,4 @@ from apps.market.models import CalendarDay
 def queue_candle_rebuild(instance: CalendarDay, **_: Any) -> None:
     """Anchor a past day's derived candles at its new open. Today's are resampled on every read."""
     if instance.date < timezone.localdate():
-        rebuild_session_candles.delay_on_commit(instance.exchange, instance.date.isoformat())
+        transaction.on_commit(lambda: rebuild_session_candles.delay(instance.exchange, instance.date.isoformat()))
