@@ -1,4 +1,6 @@
+import gc
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
@@ -15,3 +17,7 @@ from apps.realtime.consumers import AppConsumer  # noqa: E402
 application = ProtocolTypeRouter(
     {"http": BodySizeLimitMiddleware(http_application), "websocket": URLRouter([path("ws", AppConsumer.as_asgi())])}
 )
+
+# A full garbage collection would otherwise traverse every imported module, in the middle of a request.
+import_module("config.urls")
+gc.freeze()

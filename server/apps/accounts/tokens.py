@@ -28,5 +28,5 @@ class AccessToken(FallbackKeyMixin, tokens.AccessToken):
     pass
 
 
-class RefreshToken(FallbackKeyMixin, tokens.RefreshToken):
+class RefreshToken(FallbackKeyMixin, tokens.RefreshToken):  # type: ignore[misc]  # simplejwt's own bases conflict.
     access_token_class = AccessToken

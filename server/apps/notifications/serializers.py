@@ -1,3 +1,5 @@
+from datetime import UTC
+
 from django.conf import settings
 from rest_framework import serializers
 
@@ -18,7 +20,10 @@ class InboxSummarySerializer(serializers.Serializer):
 
 
 class MarkAllReadSerializer(serializers.Serializer):
-    until = serializers.DateTimeField(help_text="`created_at` of the newest notification that the user has seen.")
+    # In a zone east of UTC, DRF overflows on a time without an offset in year 1.
+    until = serializers.DateTimeField(
+        default_timezone=UTC, help_text="`created_at` of the newest notification that the user has seen."
+    )
 
 
 class AlertSettingsSerializer(serializers.Serializer):

@@ -26,7 +26,7 @@ def check_signals(phone: Phone) -> Iterator[str]:
         expected=sorted((mode, *signal) for mode, signal in product(DeploymentType, EXPECTED_SIGNALS)),
     )
     for signal in signals:
-        notification_count = phone.user.notifications.filter(link__endswith=signal.id).count()
+        notification_count = phone.user.notifications.filter(link__endswith=str(signal.id)).count()
         yield from compare_values(f"Notifications of signal_id={signal.id}", actual=notification_count, expected=1)
     for deployment in phone.user.deployments.all():
         symbols = list(deployment.positions.filter(closed_at=None).values_list("instrument__symbol", flat=True))

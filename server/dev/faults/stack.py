@@ -77,7 +77,7 @@ def run_stack() -> Iterator[Stack]:
         try:
             stack.start_process("postgres")
             stack.start_process("redis")
-            wait_until(lambda: ping_database() and ping_redis(), "PostgreSQL and Redis accept connections")
+            wait_until(lambda: ping_redis() and ping_database(), "Redis and PostgreSQL accept connections")
             call_command("migrate", verbosity=0)
             call_command("seed_market")
             for name in APPLICATION_PROCESS_NAMES:

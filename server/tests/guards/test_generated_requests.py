@@ -1,6 +1,8 @@
 """Requests that Schemathesis generates from openapi.yaml. Set GUARD_SEED and GUARD_EXAMPLE_COUNT to search further."""
 
 import os
+from base64 import b64encode
+from itertools import product
 
 import django.conf
 import hypothesis
@@ -9,11 +11,14 @@ from hypothesis import strategies
 from schemathesis import GenerationMode
 from schemathesis.specs.openapi import checks
 
-from tests.guards.api import OPERATIONS, build_request, get_inputs
+from tests.guards.api import OPERATIONS, build_request, get_inputs, send_request
 from tests.guards.rollback import roll_back_changes
 
 SEED = int(os.environ.get("GUARD_SEED", "1"))
 EXAMPLE_COUNT = int(os.environ.get("GUARD_EXAMPLE_COUNT", "20"))
+MALFORMED_CURSOR = b64encode(b"p=not-a-position").decode()
+# Values that pass a type check but that PostgreSQL, NumPy or date arithmetic refuses. Generation seldom finds them.
+EXTREME_VALUES = ["a\x00", "NaN", 1e308, 10**30, -(10**30), "0001-01-01", "9999-12-31", MALFORMED_CURSOR]
 SCHEMA_CHECKS = [checks.content_type_conformance, checks.response_schema_conformance, checks.status_code_conformance]
 
 
@@ -68,3 +73,16 @@ def test_responses_match_the_schema_and_are_never_500(account, subtests):
     for operation in OPERATIONS:
         with subtests.test(operation.label):
             check_operation(operation, account)
+
+
+def test_extreme_value_in_any_input_is_never_a_500(account):
+    failures = []
+    for operation in OPERATIONS:
+        names = [name for inputs in get_inputs(operation).values() for name in inputs]
+        for name, value in product(names, EXTREME_VALUES):
+            with roll_back_changes():
+                response = send_request(operation, account.get_values(operation) | {name: value}, account.headers)
+            if response.status_code == 500:
+                failures.append(f"{operation.label} with {name}={value!r}")
+
+    assert not failures, "\n".join(failures)
