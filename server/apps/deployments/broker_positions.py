@@ -94,7 +94,8 @@ def apply_shortfall(position: Position, shortfall: int) -> None:
         return
     position.external_exit_value += estimate_exit_price(position, order) * shortfall
     reduce_position(position, shortfall, reason="")
-    create_notification(build_external_exit_alert(position, shortfall))
+    if not (order and order.is_exit):
+        create_notification(build_external_exit_alert(position, shortfall))
 
 
 def estimate_exit_price(position: Position, order: Order | None) -> float:

@@ -35,6 +35,7 @@ def test_exit_from_portfolio_closes_the_position_at_its_fill_price(trader, open_
 
     position = Position.objects.get()
     assert (position.open_quantity, position.exit_price) == (0, 505)
+    assert not trader.user.notifications.filter(kind="info").exists()
 
 
 def test_one_read_without_the_position_does_not_close_it(trader, open_live_position):
