@@ -38,6 +38,17 @@ def log_requests(get_response: Handler) -> Handler:
     return log_request
 
 
+def disable_caching(get_response: Handler) -> Handler:
+    """Django middleware that defaults to `Cache-Control: no-store`. Phones write other responses to a disk cache."""
+
+    def add_cache_control(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        response.setdefault("Cache-Control", "no-store")
+        return response
+
+    return add_cache_control
+
+
 class BodySizeLimitMiddleware:
     """ASGI middleware that refuses an oversized body while it arrives. Django first writes all of it to disk."""
 
