@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { BodyProps } from '../layout/Body';
 
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -29,7 +30,9 @@ interface SheetProps extends BodyProps {
 
 /** A modal panel at the bottom of the screen. Its content is mounted only while it is visible. */
 export function Sheet({ isVisible, ...props }: SheetProps) {
-  return isVisible ? <OpenSheet {...props} /> : null;
+  // A modal covers the whole stack, so it would hide a screen that a notification or a link pushes.
+  const isScreenFocused = useIsFocused();
+  return isVisible && isScreenFocused ? <OpenSheet {...props} /> : null;
 }
 
 function OpenSheet({
