@@ -62,6 +62,15 @@ export default defineConfig(
           message: 'It is missing or incomplete in React Native.',
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(> JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+          message:
+            'Set keyboardShouldPersistTaps="handled". By default, a tap on any descendant, even in a Sheet, only closes the keyboard.',
+        },
+      ],
     },
   },
   {

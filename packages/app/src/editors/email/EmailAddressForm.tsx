@@ -4,6 +4,7 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import { useMutation } from '@tanstack/react-query';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { Button, FormField, getErrorMessage, Screen, TextField, TextSlot } from '../../ui';
 import { CODE_LENGTH } from './CodeInput';
@@ -37,6 +38,8 @@ export function EmailAddressForm({ title, introduction, onCodeSent }: EmailAddre
     onError: (error) => form.setError('email', { message: getErrorMessage(error) }),
   });
   const submitForm = form.handleSubmit((values) => {
+    // KeyboardAvoidingView on the code screen would not measure a keyboard that is already open.
+    Keyboard.dismiss();
     const email = values.email.toLowerCase();
     if (!request.isPending) request.mutate(email, { onSuccess: () => onCodeSent(email) });
   });

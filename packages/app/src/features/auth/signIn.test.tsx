@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import {
   buildErrorResponse,
@@ -46,6 +47,17 @@ test('the code is requested for the address without its case and surrounding spa
 
   await screen.findByText('Check your email');
   expect(services.transport.getRequests('POST /auth/email/request')).toMatchObject([{ body: { email: EMAIL } }]);
+});
+
+test('submitting the address closes the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderEmailScreen();
+
+  await enterText('Email address', EMAIL);
+  await pressButton('Send code');
+
+  await screen.findByText('Check your email');
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('a malformed address is refused without a request', async () => {

@@ -45,7 +45,11 @@ export function InstrumentTechnicalsScreen({ route, navigation }: ScreenProps<'I
     >
       {technicals && <PriceHeader {...technicals} />}
       {technicals && <TimeframeRatings ratings={technicals.timeframes} value={timeframe} onChange={selectTimeframe} />}
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      >
         <QueryView query={{ ...query, data: query.data ?? (query.isError ? undefined : technicals) }}>
           {(data) => <TechnicalSummary technicals={data} timeframe={timeframe} />}
         </QueryView>

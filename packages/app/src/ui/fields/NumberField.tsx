@@ -38,6 +38,8 @@ export function NumberField({ value = null, onChange, isInteger, isSigned, ...pr
       onChange={handleChange}
       maxLength={MAX_TEXT_LENGTH}
       selectTextOnFocus
+      // The numeric keypads on iOS have no return key. With this hint, they get a Done button.
+      enterKeyHint="done"
       {...getKeypadProps(isInteger, isSigned)}
       {...props}
     />

@@ -15,7 +15,12 @@ export function ConfirmDialog() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onAnswer } = confirmation;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={() => onAnswer(false)}>
-      <ScrollView bounces={false} style={styles.backdrop} contentContainerStyle={styles.container}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        style={styles.backdrop}
+        contentContainerStyle={styles.container}
+      >
         <Column role="alertdialog" aria-label={title} gap="xl" style={styles.dialog}>
           <Column>
             <Text variant="title" role="heading">

@@ -25,7 +25,7 @@ export function FailureView({ backtest, onRetried, onChangeDates }: FailureViewP
   const hasNoData = backtest.failure_reason === 'no_data';
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <EmptyState
         icon={faTriangleExclamation}
         iconColor="warning"

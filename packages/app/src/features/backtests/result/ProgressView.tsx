@@ -25,6 +25,7 @@ export function ProgressView({ backtest }: ProgressViewProps) {
       </Column>
       <Divider />
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={rows}
         keyExtractor={(row) => row.id}
         renderItem={({ item: { symbol, status } }) => (

@@ -7,7 +7,7 @@ import { Column, Divider } from '../../../ui';
 
 export function DeployedRules({ detail: { snapshot }, header }: SectionProps) {
   return (
-    <ScrollView>
+    <ScrollView keyboardShouldPersistTaps="handled">
       {header}
       <Column isPadded>
         <StrategyTraits strategy={snapshot} />

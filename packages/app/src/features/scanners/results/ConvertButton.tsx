@@ -73,6 +73,7 @@ function MatchChooser({ matches, onChoose, onClose }: MatchChooserProps) {
     >
       <Banner tone="info" message={`${matches.length} matched. ${INSTRUMENT_LIMIT_MESSAGE}`} />
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={matches}
         keyExtractor={({ symbol }) => symbol}
         renderItem={({ item: { symbol, name } }) => {

@@ -33,6 +33,7 @@ export function MatchList({ scannerName, run, onRefresh }: MatchListProps) {
   return (
     <>
       <FlatList
+        keyboardShouldPersistTaps="handled"
         data={matches}
         keyExtractor={({ symbol }) => symbol}
         refreshControl={refreshControl}
