@@ -6,7 +6,14 @@ from django.dispatch import receiver
 from django.utils import timezone
 
 from apps.market.candles.tasks import rebuild_session_candles
+from apps.market.events import candles_closed
+from apps.market.feed.announcements import record_announcement
 from apps.market.models import CalendarDay
+
+
+@receiver(candles_closed)
+def record_closed_candles(instrument_ids: list[int], close_timestamp: int, **_: Any) -> None:
+    record_announcement(instrument_ids, close_timestamp)
 
 
 @receiver([post_save, post_delete], sender=CalendarDay)

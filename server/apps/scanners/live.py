@@ -10,10 +10,10 @@ from django.db.models import QuerySet
 
 from apps.plans.errors import PlanExpiredError, QuotaExceededError
 from apps.scanners import notices
+from apps.scanners.candles import CANDLE_STORAGE_DELAY_SECONDS
 from apps.scanners.errors import ScanFailedError
 from apps.scanners.models import Scanner
 from apps.scanners.runs import create_run
-from apps.scanners.scanning import CANDLE_STORAGE_DELAY_SECONDS
 from apps.scanners.schedule import build_schedule
 from apps.scanners.services import save_scanner
 from engine.ist import to_date, to_datetime, to_timestamp

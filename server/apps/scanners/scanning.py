@@ -1,29 +1,24 @@
 """Evaluates a scanner's conditions on the latest closed candle of each instrument in its universe."""
 
 import math
-import time
 from collections import defaultdict
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import Any
 
 from apps.market.calendars import get_calendars
-from apps.market.candles.reading import CandlesByTimeframe, load_latest_candles
-from apps.market.candles.recent import get_last_close_timestamp
+from apps.market.candles.reading import CandlesByTimeframe
 from apps.market.futures import resolve_contracts
 from apps.market.models import Instrument
-from apps.market.quotes import Quote, QuoteState, get_market_states, get_quotes
+from apps.market.quotes import Quote, get_quotes
+from apps.scanners.candles import load_scan_candles
 from apps.scanners.models import Scanner, SkipReason
-from apps.scanners.schedule import list_close_timestamps
 from apps.scanners.universes import select_members
 from engine.backtest.signals import has_undefined_operand
 from engine.calendar import TradingCalendar
 from engine.conditions import ConditionGroup, Evaluator, Operand, get_warm_up_counts, list_operands, parse_group
-from engine.ist import to_date, to_timestamp
 from engine.timeframes import Timeframe
 
-# The time that the feed has to store a candle's last minute. Until then the previous candle is the latest.
-CANDLE_STORAGE_DELAY_SECONDS = 2
 SPARKLINE_CANDLE_COUNT = 30
 
 
@@ -63,26 +58,18 @@ def scan_exchange(
     calendar: TradingCalendar,
 ) -> None:
     """Add one exchange's `contracts`, by their symbol in the universe, to `result`. All are tested on one candle."""
-    now = time.time() - CANDLE_STORAGE_DELAY_SECONDS
-    is_feed_stale = get_market_states({calendar.exchange: calendar})[calendar.exchange] is QuoteState.STALE
-    # A candle during which the feed stopped lacks its last minutes, so it must not count as closed.
-    as_of = min(now, get_last_close_timestamp(contracts.values()) or now) if is_feed_stale else now
     operands = list_operands(group)
     candle_counts = get_warm_up_counts(operands, timeframe)
     candle_counts[timeframe] = max(candle_counts[timeframe], SPARKLINE_CANDLE_COUNT)
-    histories = load_latest_candles(contracts.values(), candle_counts, as_of=as_of)
-    last_timestamps = {
-        symbol: history[timeframe].timestamp.item(-1) for symbol, history in histories.items() if history[timeframe]
-    }
-    candle_timestamp = max(last_timestamps.values(), default=0)
+    candles = load_scan_candles(contracts.values(), candle_counts, timeframe, calendar)
 
     matched_evaluators = {}
     for symbol, contract in contracts.items():
-        history = histories[contract.symbol]
+        history = candles.histories[contract.symbol]
         evaluator = Evaluator(history, timeframe, calendar)
-        if contract.symbol not in last_timestamps:
+        if not history[timeframe]:
             result.skipped_symbols[SkipReason.NO_CANDLES].append(symbol)
-        elif last_timestamps[contract.symbol] < candle_timestamp:
+        elif contract.symbol not in candles.current_symbols:
             result.skipped_symbols[SkipReason.NO_LATEST_CANDLE].append(symbol)
         elif evaluator.is_group_met(group):
             matched_evaluators[symbol] = evaluator
@@ -96,9 +83,8 @@ def scan_exchange(
     for symbol, evaluator in matched_evaluators.items():
         contract = contracts[symbol]
         result.matches.append(build_match(symbol, contract, quotes[contract.symbol], evaluator, operands))
-    result.candle_timestamp = max(result.candle_timestamp, candle_timestamp)
-    if last_timestamps:
-        result.is_delayed |= is_feed_stale or candle_timestamp < get_expected_candle_timestamp(calendar, timeframe, now)
+    result.candle_timestamp = max(result.candle_timestamp, candles.candle_timestamp)
+    result.is_delayed |= candles.is_delayed
 
 
 def is_history_short(history: CandlesByTimeframe, candle_counts: Mapping[Timeframe, int]) -> bool:
@@ -119,17 +105,3 @@ def build_match(
         "closes": evaluator.candles.close[-SPARKLINE_CANDLE_COUNT:].tolist(),
         "values": [value if math.isfinite(value) else None for value in values],
     }
-
-
-def get_expected_candle_timestamp(calendar: TradingCalendar, timeframe: Timeframe, now: float) -> int:
-    """Return the start of the latest candle that should be stored at `now`. Today's 1D candle may arrive late."""
-    today = to_date(now)
-    previous_day = calendar.add_trading_days(today, -1)
-    if not timeframe.is_intraday:
-        return to_timestamp(previous_day)
-    return max(
-        session.open_timestamp + index * timeframe.seconds
-        for session in filter(None, map(calendar.get_session, (previous_day, today)))
-        for index, close_timestamp in enumerate(list_close_timestamps(session, timeframe.seconds))
-        if close_timestamp <= now
-    )

@@ -86,10 +86,17 @@ def save_scanner(scanner: Scanner, next_run_timestamp: float | None = None) -> N
     if scanner.live_interval_min is None:
         scanner.state, scanner.next_run_at = ScannerState.IDLE, None
     else:
-        next_run_timestamp = next_run_timestamp or build_schedule(scanner).get_next_timestamp(time.time())
+        next_run_timestamp = next_run_timestamp or get_next_run_timestamp(scanner)
         scanner.state, scanner.next_run_at = ScannerState.LIVE, to_datetime(next_run_timestamp)
     scanner.save()
     announce_update(scanner)
+
+
+def get_next_run_timestamp(scanner: Scanner) -> float:
+    """Keep a run that is due and has not been made, so that an edit just after a candle's close does not drop it."""
+    if scanner.next_run_at and scanner.next_run_at.timestamp() <= time.time():
+        return scanner.next_run_at.timestamp()
+    return build_schedule(scanner).get_next_timestamp(time.time())
 
 
 def announce_update(scanner: Scanner) -> None:

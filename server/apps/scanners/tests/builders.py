@@ -1,6 +1,7 @@
 from datetime import date, datetime, time
 
 from apps.market.candles.writing import store_candles
+from apps.market.feed.closer import announce_closed_candles
 from apps.market.quotes import record_feed_heartbeat
 from apps.market.tests.builders import build_minute_candles, create_instrument
 from apps.plans.models import Quota
@@ -24,6 +25,13 @@ def move_clock(time_machine, time_text, day=MONDAY):
     """Move to an IST time, with a running feed."""
     time_machine.move_to(get_instant(time_text, day), tick=True)
     record_feed_heartbeat()
+
+
+def announce_candles(time_text, *instruments, day=MONDAY):
+    """Report, as the feed does, that the history of `instruments` has no gap before an IST time."""
+    announce_closed_candles(
+        instruments, close_timestamp=int(get_instant(time_text, day).timestamp()), is_backfill=False
+    )
 
 
 def store_closes(instrument, closes, day=MONDAY, start_time=time(9, 15)):

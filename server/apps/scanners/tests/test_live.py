@@ -4,7 +4,7 @@ from unittest.mock import patch
 import pytest
 
 from apps.common.tests.concurrency import run_concurrently
-from apps.market.tests.builders import create_calendar_day, create_dynamic_contract
+from apps.market.tests.builders import create_calendar_day, create_dynamic_contract, create_future
 from apps.notifications.models import Notification
 from apps.scanners.models import ScannerState
 from apps.scanners.schedule import build_schedule
@@ -12,6 +12,7 @@ from apps.scanners.services import start_live
 from apps.scanners.tasks import queue_due_scanners, run_live_scanner
 from apps.scanners.tests.builders import (
     MONDAY,
+    announce_candles,
     create_list_universe,
     create_scanner,
     create_stock,
@@ -175,6 +176,41 @@ def test_failed_run_is_retried_when_the_prices_arrive(user, run_beat):
     run_beat("10:17")
 
     assert list_run_times(scanner) == ["10:15"]
+
+
+def test_run_waits_for_the_backfill_after_the_feed_reconnects(user, run_beat):
+    instrument = create_stock(closes=[101] * 57)
+    announce_candles("10:12", instrument)
+    scanner = create_live_scanner(user)
+    run_beat("10:15")
+
+    store_closes(instrument, [99] * 4, start_time=time(10, 12))
+    announce_candles("10:16", instrument)
+    run_beat("10:17")
+
+    assert list_run_times(scanner) == ["10:15"]
+    assert list_notification_values("title") == ["Above 100: no matches"]
+
+
+def test_untraded_contract_of_another_exchange_does_not_fail_the_run(user, run_beat):
+    stock, future = create_stock(), create_future("GOLDM", date(2024, 7, 5))
+    store_closes(future, [70_000] * 30, start_time=time(9))
+    announce_candles("10:15", stock, future)
+    scanner = create_live_scanner(user, universe=create_list_universe(user, [stock.symbol, future.symbol]))
+
+    run_beat("10:15")
+
+    assert scanner.runs.get().skipped_symbols == {"no_latest_candle": [future.symbol]}
+
+
+def test_editing_the_list_keeps_a_run_that_is_due(user, api_client, time_machine, run_beat):
+    scanner = create_live_scanner(user, universe=create_list_universe(user, [create_stock().symbol]))
+    move_clock(time_machine, "10:15:01")
+
+    api_client.put(f"/saved-lists/{scanner.saved_list_id}", {"name": "Renamed", "symbols": ["SBIN"]})
+    run_beat("10:15")
+
+    assert [run.universe_name for run in scanner.runs.all()] == ["Renamed"]
 
 
 def test_crashed_run_is_not_retried_at_once(user, run_beat):

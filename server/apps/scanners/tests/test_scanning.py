@@ -4,6 +4,7 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from apps.common.tests.concurrency import run_concurrently
 from apps.market.candles.writing import store_candles
 from apps.market.models import MarketIndex
 from apps.market.tests.builders import build_daily_candles, create_dynamic_contract, create_future, set_quote
@@ -11,6 +12,7 @@ from apps.scanners.models import ScanRun
 from apps.scanners.services import run_scanner
 from apps.scanners.tests.builders import (
     MONDAY,
+    announce_candles,
     build_scanner_data,
     create_list_universe,
     create_scanner,
@@ -76,6 +78,38 @@ def test_candle_during_which_the_feed_stopped_is_not_evaluated(user, time_machin
     run = run_scanner(user, create_scanner(user).id)
 
     assert (run.matches, run.candle_timestamp, run.is_delayed) == ([], get_instant("10:00").timestamp(), True)
+
+
+@pytest.mark.parametrize(
+    ("minute_count", "gap_time", "scan_time", "expected_time"),
+    [(52, "10:07", "10:10:05", "10:00"), (372, "15:27", "15:30:05", "15:20")],
+    ids=["feed has reconnected", "market has closed"],
+)
+def test_candle_with_a_feed_gap_is_not_evaluated(user, time_machine, minute_count, gap_time, scan_time, expected_time):
+    announce_candles(gap_time, create_stock(closes=[99] * (minute_count - 2) + [105] * 2))
+    move_clock(time_machine, scan_time)
+
+    run = run_scanner(user, create_scanner(user).id)
+
+    assert (run.matches, run.candle_timestamp, run.is_delayed) == ([], get_instant(expected_time).timestamp(), True)
+
+
+def test_instrument_that_awaits_its_backfill_is_skipped(user):
+    announce_candles("10:07", create_stock("SBIN"))
+    announce_candles("10:02", create_stock("PNB", [101] * 47))
+
+    run = run_scanner(user, create_scanner(user).id)
+
+    assert (run.skipped_symbols, run.is_delayed) == ({"no_latest_candle": ["PNB"]}, False)
+
+
+def test_gap_of_an_earlier_day_does_not_hide_synced_candles(user, time_machine):
+    announce_candles("10:07", create_stock())
+    move_clock(time_machine, "08:00", MONDAY + timedelta(days=1))
+
+    run = run_scanner(user, create_scanner(user).id)
+
+    assert (run.candle_timestamp, run.is_delayed) == (get_instant("15:25").timestamp(), False)
 
 
 @pytest.mark.parametrize(("days_later", "is_delayed"), [(0, False), (1, True)])
@@ -188,6 +222,17 @@ def test_scan_beyond_the_daily_quota_is_refused(user, api_client):
 
     assert [response.json().get("code") for response in responses] == [None, "quota_exceeded"]
     assert scanner.runs.count() == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_scanners_cannot_exceed_the_quota(user):
+    create_stock()
+    scanners = [create_scanner(user) for _ in range(3)]
+    set_used_quota(user, 49)
+
+    run_concurrently(lambda: run_scanner(user, scanners.pop().id), thread_count=3)
+
+    assert (ScanRun.objects.count(), get_used_quota(user)) == (1, 50)
 
 
 def test_expired_plan_blocks_scanning_but_not_the_order_book(user, api_client):
