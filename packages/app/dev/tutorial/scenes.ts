@@ -34,15 +34,15 @@ export async function recordBacktest(page: Page, { startChapter, showCaption, ta
   await tapElement(getButton(page, 'Save and backtest'));
   await tapElement(getButton(page, 'Run backtest'));
   await showCaption(
-    'The result is what you would have kept, after brokerage, taxes and slippage.',
+    'Results are after all charges. A losing rule costs you nothing here.',
     getVisibleText(page, 'Net P&L after charges'),
   );
-  await scrollScreen(380);
+  await scrollScreen(310);
   await showCaption(
     'Every stock has its own result. Open one to see its equity curve and trades.',
-    getButton(page, /^INFY/),
+    getButton(page, /trades · /),
   );
-  await tapElement(getButton(page, /^INFY/));
+  await tapElement(getButton(page, /trades · /));
   await getButton(page, /Buy \d+ at/).waitFor();
   await scrollScreen(520);
   await tapElement(getButton(page, /Buy \d+ at/));
@@ -54,10 +54,11 @@ export async function recordPaperTrade(page: Page, { startChapter, showCaption, 
   await returnToTab(page, 'Strategies');
   await pressButton(page, /^EMA crossover/);
   await pressButton(page, 'Edit');
+  // On the template's own time frame, the next scene would wait 15 minutes for its alert.
   await selectOption(page, 'Time frame', '1m');
   await pressButton(page, 'Save');
   await showCaption(
-    'Next, try it on live prices. Paper trading needs no money and no broker.',
+    'Adjust the rules, then paper trade on live prices. It needs no money and no broker.',
     getButton(page, 'Paper Trade'),
   );
   await tapElement(getButton(page, 'Paper Trade'));
@@ -68,7 +69,7 @@ export async function recordPaperTrade(page: Page, { startChapter, showCaption, 
   );
 }
 
-export async function recordAlert(page: Page, { startChapter, showCaption, tapElement }: Recorder) {
+export async function recordAlert(page: Page, { startChapter, showCaption, tapElement, scrollScreen }: Recorder) {
   startChapter('Alert');
   await returnToTab(page, 'Strategies');
   const alertsButton = getButton(page, /^Alerts, \d+ new/);
@@ -77,8 +78,13 @@ export async function recordAlert(page: Page, { startChapter, showCaption, tapEl
   await tapElement(alertsButton);
   await tapElement(getButton(page, /Paper: bought/));
   await showCaption(
-    'It shows why it fired. On paper it fills itself; a live alert waits for your tap.',
+    'On paper, it fills itself. A live alert waits for you to tap Execute.',
     getVisibleText(page, /^Filled/),
+  );
+  await scrollScreen(480);
+  await showCaption(
+    'Every alert shows the rule that was met, with its values.',
+    page.getByRole('heading', { name: 'Conditions' }),
   );
 }
 
