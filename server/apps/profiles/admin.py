@@ -23,7 +23,7 @@ class UserAdmin(admin.ModelAdmin):
     actions = None
     filter_horizontal = ["groups"]
     fieldsets = [
-        (None, {"fields": ACCOUNT_FIELDS}),
+        (None, {"fields": [*ACCOUNT_FIELDS]}),
         ("Plan", {"fields": ["get_current_plan", "plan", "trial_ends_at", "paid_until"]}),
         ("Access", {"fields": ["is_active", *OPERATOR_FIELDS]}),
     ]

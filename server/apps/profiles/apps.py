@@ -1,4 +1,4 @@
-from django.apps import AppConfig
+from django.apps import AppConfig, apps
 from django.db.models.signals import post_migrate
 
 from apps.profiles.tutorial import install_video
@@ -9,4 +9,4 @@ class ProfilesConfig(AppConfig):
 
     def ready(self) -> None:
         # Django sends `post_migrate` only for apps that have models.
-        post_migrate.connect(install_video, sender=self.apps.get_app_config("accounts"))
+        post_migrate.connect(install_video, sender=apps.get_app_config("accounts"))
