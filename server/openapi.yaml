@@ -970,7 +970,7 @@ paths:
     get:
       operationId: health_ready_retrieve
       description: 'For a load balancer: fails only without PostgreSQL, because traders
-        can exit positions without the rest.'
+        can cancel orders without the rest.'
       tags:
       - health
       security:
