@@ -20,15 +20,15 @@ from engine.markets import Segment, Side
 from integrations.broker_types import OrderType
 
 
-def get_tradable_price(instrument: Instrument) -> float:
-    return require_tradable_quote(instrument, get_quote(instrument)).last_price
+def get_tradable_price(instrument: Instrument, *, allow_stale: bool = False) -> float:
+    return require_tradable_quote(instrument, get_quote(instrument), allow_stale=allow_stale).last_price
 
 
-def require_tradable_quote(instrument: Instrument, quote: Quote | None) -> Quote:
-    """Return `quote` if `instrument` trades now and the quote is current."""
+def require_tradable_quote(instrument: Instrument, quote: Quote | None, *, allow_stale: bool) -> Quote:
+    """Return `quote` if `instrument` trades now. A live exit sets `allow_stale`, so that no feed outage blocks it."""
     if not instrument.is_active or (instrument.expiry and instrument.expiry < timezone.localdate()):
         raise InstrumentNotTradableError
-    if quote is None or quote.state == QuoteState.STALE:
+    if quote is None or (quote.state == QuoteState.STALE and not allow_stale):
         raise StalePriceError
     if quote.state == QuoteState.CLOSED:
         raise MarketClosedError
@@ -50,7 +50,7 @@ def check_exchange_rules(order: Order) -> None:
         if price is not None and price % instrument.tick_size:
             raise ValidationError({field_name: f"Enter a price in steps of ₹{instrument.tick_size.normalize():f}."})
 
-    last_price = get_tradable_price(instrument)
+    last_price = get_tradable_price(instrument, allow_stale=order.is_exit)
     if order.trigger_price is not None and (float(order.trigger_price) - last_price) * Side(order.side).sign <= 0:
         raise StopPriceCrossedError
 

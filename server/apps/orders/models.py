@@ -14,6 +14,8 @@ WORKING_STATUSES = [OrderStatus.PENDING.value, OrderStatus.OPEN.value]
 IS_WORKING = Q(status__in=WORKING_STATUSES)
 IS_STOP_LOSS = Q(order_type=OrderType.STOP_LOSS.value)
 IS_UNSENT = Q(status=OrderStatus.PENDING.value, sent_at__isnull=True)
+# Rejected because the broker's order book lacked it. It can still appear there until the day ends.
+IS_MISSING = Q(status=OrderStatus.REJECTED.value, absent_since__isnull=False)
 
 
 def generate_tag() -> str:
@@ -55,7 +57,7 @@ class Order(BaseModel):
     tag = models.CharField(max_length=TAG_LENGTH, unique=True, default=generate_tag)
     # Committed before the broker call, by the only request that may make that call.
     sent_at = models.DateTimeField(null=True, blank=True)
-    # The time of the first order book read that lacked this order after it was sent.
+    # The time of the first order book read that lacked this order after it was sent. Cleared when a read has it.
     absent_since = models.DateTimeField(null=True, blank=True)
 
     status = models.CharField(choices=get_enum_choices(OrderStatus), default=OrderStatus.PENDING.value)
@@ -69,6 +71,7 @@ class Order(BaseModel):
         indexes = [
             models.Index(fields=["user", "-created_at"], name="order_user_created_at"),
             models.Index(fields=["user", "broker"], condition=IS_WORKING, name="order_working"),
+            models.Index(fields=["user", "broker"], condition=IS_MISSING, name="order_missing"),
         ]
         constraints = [
             models.UniqueConstraint(
@@ -101,6 +104,10 @@ class Order(BaseModel):
     @property
     def is_unsent(self) -> bool:
         return self.is_working and self.sent_at is None
+
+    @property
+    def is_missing(self) -> bool:
+        return self.status == OrderStatus.REJECTED and self.absent_since is not None
 
     @property
     def is_outcome_unknown(self) -> bool:

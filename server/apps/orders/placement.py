@@ -107,7 +107,7 @@ def send_order(order: Order, *, access_token: str, get_remaining_quantity: Calla
             quantity = prepare_exit(order, client, get_remaining_quantity) if order.is_exit else order.quantity
             request = build_broker_request(order, quantity)
             # The session can have closed since the order was stored, and Upstox would queue it for the next open.
-            get_tradable_price(order.instrument)
+            get_tradable_price(order.instrument, allow_stale=order.is_exit)
             if claim_order(order, quantity):
                 submit_request(order, client, request)
     except ApplicationError as error:

@@ -56,16 +56,16 @@ def preview_order(
         order_value=order_value,
         charges=compute_order_charges(rates, side, order_value) if order_value else None,
         suggested_quantity=compute_quantity(sizing, price, contract.contract_multiplier) if sizing and price else None,
-        refusal_message=find_refusal_message(broker, contract, quote),
+        refusal_message=find_refusal_message(broker, contract, quote, is_exit=is_exit),
         needs_currency_declaration=needs_currency_declaration(contract, is_exit=is_exit),
         cancels_stop_loss=is_exit and stops.exists(),
     )
 
 
-def find_refusal_message(broker: Broker, instrument: Instrument, quote: Quote | None) -> str | None:
+def find_refusal_message(broker: Broker, instrument: Instrument, quote: Quote | None, *, is_exit: bool) -> str | None:
     try:
         require_enabled_segment(broker, instrument.segment)
-        require_tradable_quote(instrument, quote)
+        require_tradable_quote(instrument, quote, allow_stale=is_exit)
     except ApplicationError as error:
         return str(error.detail)
     return None

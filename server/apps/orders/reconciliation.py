@@ -10,7 +10,7 @@ from apps.brokers.clients import get_reader
 from apps.brokers.models import BrokerLink
 from apps.brokers.refusals import translate_broker_errors
 from apps.orders.models import IS_UNSENT, IS_WORKING, Order
-from apps.orders.selectors import get_start_of_today, select_working_orders
+from apps.orders.selectors import build_polling_filter, get_start_of_today, select_link_orders
 from apps.orders.transitions import finish_order, finish_unsent_order, record_broker_state
 from integrations.broker_types import BrokerOrder, OrderStatus
 
@@ -20,7 +20,7 @@ LAPSED_MESSAGE = "The day ended before your broker confirmed this order's final 
 
 
 def reconcile_link_orders(link: BrokerLink) -> None:
-    orders = list(select_working_orders(link).filter(sent_at__isnull=False))
+    orders = list(select_link_orders(link).filter(build_polling_filter(), sent_at__isnull=False))
     if not orders:
         return
     with translate_broker_errors(link):
@@ -43,7 +43,7 @@ def record_absence(order: Order) -> None:
     """Reject `order` once it has been absent for the whole timeout, which takes at least two reads."""
     now = timezone.now()
     if order.absent_since is None:
-        Order.objects.filter(id=order.id, absent_since__isnull=True).update(absent_since=now)
+        Order.objects.filter(id=order.id, broker_order_id="", absent_since__isnull=True).update(absent_since=now)
     elif now - order.absent_since >= timedelta(seconds=settings.ORDER_ABSENCE_TIMEOUT_SECONDS):
         finish_order(order, OrderStatus.REJECTED, NOT_RECEIVED_MESSAGE)
 

@@ -9,7 +9,7 @@ from django.utils import timezone
 
 from apps.accounts.models import User
 from apps.brokers.models import BrokerLink
-from apps.orders.models import IS_WORKING, Order, PaperPosition
+from apps.orders.models import IS_MISSING, IS_WORKING, Order, PaperPosition
 from engine.ist import to_datetime, to_timestamp
 
 
@@ -72,10 +72,17 @@ def sum_orders(orders: QuerySet[Order]) -> OrderTotals:
     )
 
 
+def select_link_orders(link: BrokerLink) -> QuerySet[Order]:
+    return Order.objects.filter(user_id=link.user_id, broker=link.broker, broker_user_id=link.broker_user_id)
+
+
 def select_working_orders(link: BrokerLink) -> QuerySet[Order]:
-    return Order.objects.filter(
-        IS_WORKING, user_id=link.user_id, broker=link.broker, broker_user_id=link.broker_user_id
-    )
+    return select_link_orders(link).filter(IS_WORKING)
+
+
+def build_polling_filter() -> Q:
+    """Match the orders that a read of the broker's order book can still change."""
+    return IS_WORKING | (IS_MISSING & Q(created_at__gte=get_start_of_today()))
 
 
 def select_competing_orders(order: Order) -> QuerySet[Order]:

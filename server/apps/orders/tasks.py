@@ -6,8 +6,9 @@ from django.db.models import Exists, OuterRef
 
 from apps.brokers.models import BrokerLink
 from apps.common.errors import ApplicationError
-from apps.orders.models import IS_WORKING, Order
+from apps.orders.models import Order
 from apps.orders.reconciliation import expire_orders, reconcile_link_orders
+from apps.orders.selectors import build_polling_filter
 
 logger = logging.getLogger(__name__)
 
@@ -16,10 +17,10 @@ LOCK_TIMEOUT_SECONDS = 15
 
 @shared_task
 def schedule_reconciliation() -> None:
-    """Queue one order book read for each broker account that has working orders."""
+    """Queue one order book read for each broker account that has working or missing orders."""
     expire_orders()
-    working_orders = Order.objects.filter(IS_WORKING, user=OuterRef("user"), broker=OuterRef("broker"))
-    for link in BrokerLink.objects.filter(Exists(working_orders)):
+    polled_orders = Order.objects.filter(build_polling_filter(), user=OuterRef("user"), broker=OuterRef("broker"))
+    for link in BrokerLink.objects.filter(Exists(polled_orders)):
         if link.is_active:
             reconcile_orders.delay(str(link.id))
 

@@ -145,6 +145,14 @@ class Migration(migrations.Migration):
                 condition=models.Q(("status__in", ["pending", "open"])), fields=["user", "broker"], name="order_working"
             ),
         ),
+        migrations.AddIndex(
+            model_name="order",
+            index=models.Index(
+                condition=models.Q(("absent_since__isnull", False), ("status", "rejected")),
+                fields=["user", "broker"],
+                name="order_missing",
+            ),
+        ),
         migrations.AddConstraint(
             model_name="order",
             constraint=models.UniqueConstraint(

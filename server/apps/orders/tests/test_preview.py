@@ -43,6 +43,14 @@ def test_preview_explains_a_closed_market(create_trader, time_machine):
     assert "market is closed" in post_preview(trader)["refusal_message"]
 
 
+def test_stale_price_refuses_an_entry_but_not_an_exit(create_trader, time_machine):
+    trader = create_trader()
+    time_machine.shift(600)
+
+    assert "delayed" in post_preview(trader)["refusal_message"]
+    assert post_preview(trader, side="sell", is_exit=True)["refusal_message"] is None
+
+
 def test_exit_preview_reports_the_stop_that_it_would_cancel(create_trader):
     trader = create_trader()
     trader.place_stop_loss(trader.place_order())

@@ -1,6 +1,23 @@
+import pytest
+
 from apps.orders.events import order_updated
 from apps.orders.reconciliation import LAPSED_MESSAGE
 from apps.orders.tests.builders import reconcile_order
+
+
+@pytest.fixture
+def place_missing_order(trader, time_machine, settings):
+    """Return a function that places an order which is rejected as absent, and appears on `release_orders`."""
+
+    def place_order(**fields):
+        trader.linked.script(outcomes=["gateway_timeout"])
+        order = reconcile_order(trader.place_order(**fields))
+        time_machine.shift(settings.ORDER_ABSENCE_TIMEOUT_SECONDS)
+        trader.set_price(500)
+        assert reconcile_order(order).status == "rejected"
+        return order
+
+    return place_order
 
 
 def test_open_limit_order_completes_when_the_price_reaches_it(trader):
@@ -51,6 +68,47 @@ def test_order_that_stays_absent_for_the_timeout_is_rejected(trader, time_machin
     assert reconcile_order(order).is_outcome_unknown
     time_machine.shift(1)
     assert reconcile_order(order).status == "rejected"
+
+
+def test_order_that_appears_after_its_rejection_is_corrected_and_reported(trader, place_missing_order):
+    order = place_missing_order()
+    trader.linked.script(release_orders=True)
+
+    reconcile_order(order)
+
+    assert (order.status, order.filled_quantity) == ("complete", 10)
+    assert trader.user.notifications.get(kind="warning").link == f"niyam://orders/{order.id}"
+
+
+def test_open_order_that_appears_after_its_rejection_can_be_cancelled(trader, place_missing_order):
+    order = place_missing_order(order_type="limit", limit_price=490)
+    trader.linked.script(release_orders=True)
+
+    assert trader.post_cancellation(reconcile_order(order)).data["status"] == "cancelled"
+
+
+def test_exit_that_appears_beside_its_replacement_is_reported_and_followed(trader, place_missing_order):
+    trader.add_position(10)
+    exit_fields = {"side": "sell", "is_exit": True, "order_type": "limit"}
+    order = place_missing_order(limit_price=510, **exit_fields)
+    trader.place_order(limit_price=520, **exit_fields)
+    trader.linked.script(release_orders=True)
+
+    reconcile_order(order)
+    assert trader.user.notifications.filter(kind="warning").count() == 1
+
+    trader.set_price(510)
+    assert reconcile_order(order).status == "complete"
+
+
+def test_missing_order_of_an_earlier_day_is_not_polled(trader, place_missing_order, time_machine):
+    order = place_missing_order()
+    time_machine.shift(15 * 3600)
+    trader.sandbox.requests.clear()
+
+    reconcile_order(order)
+
+    assert trader.sandbox.requests == []
 
 
 def test_failed_reads_do_not_count_as_absence(trader, time_machine):
