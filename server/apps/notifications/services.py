@@ -26,6 +26,7 @@ class NotificationDraft:
     # The path under `niyam://` that the notification opens, such as `alerts/<id>`.
     link_path: str
     is_paper: bool = False
+    has_email_fallback: bool = True
 
 
 def create_notifications(drafts: Iterable[NotificationDraft]) -> list[Notification]:
@@ -53,7 +54,7 @@ def build_notification(draft: NotificationDraft) -> Notification:
         body=draft.body,
         link=LINK_PREFIX + draft.link_path,
         is_paper=draft.is_paper,
-        fallback_due_at=timezone.now() + settings.EMAIL_FALLBACK_DELAY,
+        fallback_due_at=timezone.now() + settings.EMAIL_FALLBACK_DELAY if draft.has_email_fallback else None,
     )
 
 

@@ -26,6 +26,7 @@ def notify_run(scanner: Scanner, run: ScanRun) -> None:
         title=f"{scanner.name}: {summary}",
         body=" ".join(filter(None, lines)) or f"{run.scanned_count} scanned, {run.skipped_count} skipped.",
         link_path=f"scanners/{scanner.id}/{run.id}",
+        has_email_fallback=bool(new_symbols),
     )
     create_notification(draft)
 

@@ -5,6 +5,7 @@ import pytest
 
 from apps.common.tests.concurrency import run_concurrently
 from apps.market.tests.builders import create_calendar_day, create_dynamic_contract, create_future
+from apps.notifications.email_fallback import send_due_emails
 from apps.notifications.models import Notification
 from apps.scanners.models import ScannerState
 from apps.scanners.schedule import build_schedule
@@ -81,6 +82,17 @@ def test_notification_marks_new_matches(user, run_beat):
 
     assert list_notification_values("title") == ["Above 100: 1 match, 1 new", "Above 100: 2 matches, 1 new"]
     assert list_notification_values("body")[-1] == "New: PNB. Still matching: SBIN."
+
+
+def test_only_runs_with_a_new_match_are_emailed(user, run_beat, time_machine, mailoutbox):
+    create_stock(closes=[99] * 60 + [101] * 60)
+    create_live_scanner(user)
+    run_beat("10:15", "10:30", "10:45")
+
+    move_clock(time_machine, "10:46")
+    send_due_emails()
+
+    assert [email.subject for email in mailoutbox] == ["Above 100: 1 match, 1 new"]
 
 
 def test_only_new_matches_stores_every_run_but_notifies_of_changes_only(user, run_beat):
