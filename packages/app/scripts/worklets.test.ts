@@ -9,14 +9,12 @@ const worklets = globSync('**/*.ts', { cwd: CHART_DIRECTORY, exclude: ['**/*.tes
   .filter(([, value]) => isWorkletFunction(value));
 
 /** Returns the captured values that throw on the UI thread: plain functions, and worklets declared after their caller. */
-function findInvalidCaptures(name: string, value: unknown): string[] {
-  if (!isWorkletFunction(value)) return value === undefined || typeof value === 'function' ? [name] : [];
-  return Object.entries(value.__closure ?? {}).flatMap(([key, capture]) =>
-    findInvalidCaptures(`${name}.${key}`, capture),
-  );
+function findInvalidCaptures(value: unknown): unknown[] {
+  if (isWorkletFunction(value)) return Object.values(value.__closure ?? {}).flatMap(findInvalidCaptures);
+  return value === undefined || typeof value === 'function' ? [value] : [];
 }
 
 // The preview and Jest run worklets on the JavaScript thread, where such calls succeed.
-test.each(worklets)('the worklet %s calls only worklets', (name, worklet) => {
-  expect(findInvalidCaptures(name, worklet)).toEqual([]);
+test.each(worklets)('the worklet %s calls only worklets', (_name, worklet) => {
+  expect(findInvalidCaptures(worklet)).toStrictEqual([]);
 });
