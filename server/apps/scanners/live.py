@@ -25,13 +25,14 @@ MAX_DELAY_AFTER_CLOSE_SECONDS = 180
 
 
 def select_due_scanners() -> QuerySet[Scanner]:
-    return Scanner.objects.filter(next_run_at__lte=to_datetime(time.time() - CANDLE_STORAGE_DELAY_SECONDS))
+    cutoff = to_datetime(time.time() - CANDLE_STORAGE_DELAY_SECONDS)
+    return Scanner.objects.filter(next_run_at__lte=cutoff, user__is_active=True)
 
 
 @transaction.atomic
 def run_due_scanner(scanner_id: UUID | str) -> None:
     """Make the scanner's latest due run, if any, and schedule the next. Earlier missed runs are not made up."""
-    scanner = select_due_scanners().select_for_update(skip_locked=True).filter(id=scanner_id).first()
+    scanner = select_due_scanners().select_for_update(skip_locked=True, of=["self"]).filter(id=scanner_id).first()
     if scanner is None:
         return
     now = time.time() - CANDLE_STORAGE_DELAY_SECONDS

@@ -247,6 +247,17 @@ def test_plan_expiry_stops_the_scanner(user, run_beat):
     assert list_notification_values("title") == ["Your live scanners have stopped"]
 
 
+def test_disabled_account_has_no_live_runs(user, run_beat):
+    create_stock()
+    scanner = create_live_scanner(user)
+    user.is_active = False
+    user.save()
+
+    run_beat("10:15")
+
+    assert scanner.runs.count() == 0
+
+
 def test_other_intervals_are_refused(user, api_client):
     create_stock()
 

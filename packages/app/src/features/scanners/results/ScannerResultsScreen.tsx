@@ -12,12 +12,7 @@ import { HeaderActions } from './HeaderActions';
 import { LiveBanner } from './LiveBanner';
 import { MatchList } from './MatchList';
 
-export function ScannerResultsScreen(props: ScreenProps<'ScannerResults'>) {
-  // A notification can point the open screen at another scanner.
-  return <ScannerResults key={props.route.params.scannerId} {...props} />;
-}
-
-function ScannerResults({ navigation, route }: ScreenProps<'ScannerResults'>) {
+export function ScannerResultsScreen({ navigation, route }: ScreenProps<'ScannerResults'>) {
   const { scannerId, runId, shouldScan } = route.params;
   const scannerQuery = useScanner(scannerId);
   const scanner = scannerQuery.data;
