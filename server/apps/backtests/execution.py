@@ -8,6 +8,7 @@ from apps.backtests.completion import complete_row, fail_backtest
 from apps.backtests.models import Backtest, BacktestRow, FailureReason, RowStatus, SkipReason
 from apps.backtests.reports import JsonObject, build_instrument_report
 from apps.backtests.storage import save_result
+from apps.common.errors import OUTAGE_ERRORS
 from apps.market.calendars import get_calendar
 from apps.market.candles.reading import load_candle_range
 from apps.market.futures import ContractPeriod, get_contract_periods
@@ -28,13 +29,16 @@ MAX_ATTEMPT_COUNT = 3
 
 
 def process_row(row: BacktestRow) -> None:
-    """Complete `row`, or fail its backtest. An error does not propagate, so that other backtests continue."""
+    """Complete `row`, or fail its backtest. Only an outage propagates, so that other backtests continue."""
     if row.attempt_count > MAX_ATTEMPT_COUNT:
         logger.error("Backtest row %s did not finish in %d attempts", row.id, MAX_ATTEMPT_COUNT)
         fail_backtest(row.backtest_id, FailureReason.ERROR)
         return
     try:
         complete_row(row, compute_outcome(row.backtest, row))
+    except OUTAGE_ERRORS:
+        # The row is claimed again when its lease expires.
+        raise
     except Exception:
         logger.exception("Backtest %s failed on symbol %s", row.backtest_id, row.symbol)
         fail_backtest(row.backtest_id, FailureReason.ERROR)

@@ -2,6 +2,7 @@ from unittest.mock import Mock
 
 import pytest
 from django.core.files.storage import default_storage
+from django.db import OperationalError
 
 from apps.backtests.completion import fail_backtest
 from apps.backtests.execution import MAX_ATTEMPT_COUNT, process_row
@@ -66,6 +67,19 @@ def test_storage_error_fails_the_backtest_and_refunds_it(user, monkeypatch):
     backtest = run_backtest(user, instruments=["RELIANCE", "INFY"])
 
     assert (backtest.status, get_used_quota(user)) == ("failed", 0)
+
+
+def test_row_is_resumed_after_a_lost_database_connection(user, monkeypatch, time_machine):
+    queue_backtest(user)
+    with monkeypatch.context() as patch:
+        patch.setattr("apps.backtests.execution.load_candle_range", Mock(side_effect=OperationalError))
+        with pytest.raises(OperationalError):
+            process_pending_rows()
+    time_machine.shift(LEASE_DURATION)
+
+    recover_backtests()
+
+    assert get_status(user) == "done"
 
 
 def test_failure_is_refunded_once(user):
