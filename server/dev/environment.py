@@ -10,7 +10,6 @@ REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
 STATE_DIRECTORY = Path(os.environ.get("DEV_STATE_DIRECTORY", REPOSITORY_DIRECTORY / ".dev"))
 
 API_PORT = int(os.environ.get("API_PORT", "8000"))
-METRO_PORT = int(os.environ.get("METRO_PORT", "8081"))
 PREVIEW_PORT = int(os.environ.get("PREVIEW_PORT", "5173"))
 SANDBOX_PORT = int(os.environ.get("SANDBOX_PORT", "8100"))
 

@@ -25,10 +25,6 @@ def to_timestamp(day: date, time_of_day: time = time.min) -> int:
     return int(datetime.combine(day, time_of_day, IST).timestamp())
 
 
-def to_day_number(day: date) -> int:
-    return (day - EPOCH_DATE).days
-
-
 def to_day_numbers(timestamps: IntArray) -> IntArray:
     return (timestamps + IST_OFFSET_SECONDS) // SECONDS_PER_DAY
 

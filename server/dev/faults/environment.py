@@ -1,6 +1,6 @@
-import socket
-from contextlib import ExitStack
 from pathlib import Path
+
+from dev.ports import find_free_ports
 
 
 def create_variables(output_directory: Path) -> dict[str, str]:
@@ -16,9 +16,3 @@ def create_variables(output_directory: Path) -> dict[str, str]:
         "SANDBOX_PORT": str(sandbox_port),
         "SEED_MARKET_DATA": "true",
     }
-
-
-def find_free_ports(port_count: int) -> list[int]:
-    with ExitStack() as stack:
-        listeners = [stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(port_count)]
-        return [listener.getsockname()[1] for listener in listeners]
