@@ -1,8 +1,11 @@
+from datetime import time
+
 from celery import shared_task
 from django.utils import timezone
 
 from apps.brokers.instruments import sync_kite_mappings
 from apps.brokers.models import BrokerLink, LoginAttempt
+from apps.common.daily_tasks import run_once_daily
 from integrations.errors import TemporaryError
 
 
@@ -16,4 +19,11 @@ def delete_expired_credentials() -> None:
 
 @shared_task(autoretry_for=(TemporaryError,), max_retries=12, retry_backoff=True)
 def sync_kite_instruments() -> None:
+    sync_kite_mappings()
+
+
+# Kite refreshes its instrument master by 08:30, which is later than the market data source.
+@shared_task
+@run_once_daily(time(8, 35))
+def refresh_kite_instruments() -> None:
     sync_kite_mappings()

@@ -33,7 +33,8 @@ BROKERS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
         "schedule": crontab(minute="1,31"),
     },
     "sync-kite-instruments": {
-        "task": "apps.brokers.tasks.sync_kite_instruments",
-        "schedule": crontab(hour=8, minute=35),
+        "task": "apps.brokers.tasks.refresh_kite_instruments",
+        "schedule": 60,
+        "options": {"expires": 60},
     },
 }

@@ -18,6 +18,7 @@ CELERY_TIMEZONE = TIME_ZONE
 CELERY_TASK_DEFAULT_QUEUE = "live"
 CELERY_TASK_ROUTES = {
     "apps.backtests.tasks.process_pending_rows": {"queue": "backtests"},
+    "apps.brokers.tasks.refresh_kite_instruments": {"queue": "backtests"},
     "apps.market.candles.tasks.*": {"queue": "backtests"},
     "apps.market.sync.tasks.*": {"queue": "backtests"},
     "apps.operations.tasks.delete_old_data": {"queue": "backtests"},

@@ -11,10 +11,11 @@ UPSTOX_INSTRUMENTS_URL = env.str(
     "UPSTOX_INSTRUMENTS_URL", default="https://assets.upstox.com/market-quote/instruments/exchange/complete.json.gz"
 )
 
-# Times are IST. Upstox refreshes its instrument master near 06:00.
 FEED_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
-    "sync-calendar": {"task": "apps.market.sync.tasks.refresh_calendar", "schedule": crontab(hour=6, minute=15)},
-    "sync-instruments": {"task": "apps.market.sync.tasks.refresh_instruments", "schedule": crontab(hour=6, minute=30)},
-    "sync-history": {"task": "apps.market.sync.tasks.refresh_history", "schedule": crontab(hour=6, minute=45)},
+    # Each of these runs once a day, from the time in its `run_once_daily` decorator.
+    **{
+        f"sync-{name}": {"task": f"apps.market.sync.tasks.refresh_{name}", "schedule": 60, "options": {"expires": 60}}
+        for name in ("calendar", "instruments", "history")
+    },
     "sync-closes": {"task": "apps.market.sync.tasks.refresh_official_closes", "schedule": crontab(minute="*/15")},
 }

@@ -1,10 +1,11 @@
 """The daily syncs. A task that meets a rate limit or an outage frees its worker, and resumes when it is retried."""
 
 import logging
-from functools import partial
+from datetime import time
 
 from celery import shared_task
 
+from apps.common.daily_tasks import run_once_daily
 from apps.market.calendars import get_calendars
 from apps.market.sync.calendar import sync_calendar
 from apps.market.sync.closes import sync_official_closes
@@ -16,25 +17,25 @@ from integrations.errors import RequestRejectedError, TemporaryError
 logger = logging.getLogger(__name__)
 
 MAX_WAIT_SECONDS = 2
-RETRY_DELAY_SECONDS = 60
-MAX_DAILY_RETRY_COUNT = 360
-
-retrying_task = partial(shared_task, autoretry_for=(TemporaryError,), default_retry_delay=RETRY_DELAY_SECONDS)
 
 
-@retrying_task(max_retries=MAX_DAILY_RETRY_COUNT)
+@shared_task
+@run_once_daily(time(6, 15))
 def refresh_calendar() -> None:
     if source := find_source(max_wait_seconds=MAX_WAIT_SECONDS):
         sync_calendar(source)
 
 
-@retrying_task(max_retries=MAX_DAILY_RETRY_COUNT)
+# Upstox refreshes its instrument master near 06:00.
+@shared_task
+@run_once_daily(time(6, 30))
 def refresh_instruments() -> None:
     if source := find_source(max_wait_seconds=MAX_WAIT_SECONDS):
         sync_instruments(source)
 
 
-@retrying_task(max_retries=MAX_DAILY_RETRY_COUNT)
+@shared_task
+@run_once_daily(time(6, 45))
 def refresh_history() -> None:
     source = find_source(max_wait_seconds=MAX_WAIT_SECONDS)
     if source is None:
@@ -48,7 +49,7 @@ def refresh_history() -> None:
 
 
 # The retries end before beat starts the task again.
-@retrying_task(max_retries=8)
+@shared_task(autoretry_for=(TemporaryError,), default_retry_delay=60, max_retries=8)
 def refresh_official_closes() -> None:
     if source := find_source(max_wait_seconds=MAX_WAIT_SECONDS):
         for calendar in get_calendars().values():
