@@ -6,6 +6,8 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
+from config.garbage_collection import tune_garbage_collector
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 http_application = get_asgi_application()
@@ -21,3 +23,7 @@ application = ProtocolTypeRouter(
 # A full garbage collection would otherwise traverse every imported module, in the middle of a request.
 import_module("config.urls")
 gc.freeze()
+
+# Django would otherwise import the views during the first request.
+import_module("config.urls")
+tune_garbage_collector()

@@ -1,4 +1,3 @@
-import gc
 import os
 from typing import Any
 
@@ -6,7 +5,7 @@ from celery import Celery
 from celery.signals import setup_logging, task_postrun, worker_process_init
 from django.db import close_old_connections
 
-GC_ALLOCATION_THRESHOLD = 50_000
+from config.garbage_collection import tune_garbage_collector
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -21,10 +20,8 @@ def keep_django_logging(**_: Any) -> None:
 
 
 @worker_process_init.connect
-def tune_garbage_collector(**_: Any) -> None:
-    """With the defaults, one batch of bots triggers several scans of every object that the imports created."""
-    gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+def prepare_worker_process(**_: Any) -> None:
+    tune_garbage_collector()
 
 
 @worker_process_init.connect

@@ -31,7 +31,7 @@ class Charges(NamedTuple, Generic[Amount]):
 
     @property
     def total(self) -> Amount:
-        return np.sum(self, axis=0).round(PAISA_DECIMALS)
+        return round_half_up(sum(self[1:], start=self.brokerage))
 
 
 @dataclass(frozen=True, slots=True, kw_only=True)
@@ -73,7 +73,7 @@ def get_charge_rates(broker: Broker, segment: Segment, holding_mode: HoldingMode
     return NON_DELIVERY_RATES[broker, segment]
 
 
-def compute_charges(rates: ChargeRates, buy_turnover: FloatArray, sell_turnover: FloatArray) -> Charges[FloatArray]:
+def compute_charges(rates: ChargeRates, buy_turnover: Amount, sell_turnover: Amount) -> Charges[Amount]:
     """Return the charges of each pair of one buy order and one sell order. A turnover of 0 means no order."""
     turnover = buy_turnover + sell_turnover
     brokerage = round_half_up(compute_brokerage(rates, buy_turnover) + compute_brokerage(rates, sell_turnover))
@@ -87,26 +87,26 @@ def compute_charges(rates: ChargeRates, buy_turnover: FloatArray, sell_turnover:
         sebi_fee=sebi_fee,
         stamp_duty=round_half_up(buy_turnover * rates.stamp_duty_pct / 100, RUPEE_DECIMALS),
         gst=round_half_up((brokerage + exchange_fee + sebi_fee) * GST_PCT / 100),
-        depository_fee=np.where(sell_turnover > 0, rates.depository_fee, 0.0),
+        depository_fee=np.sign(sell_turnover) * rates.depository_fee,
     )
 
 
 def compute_order_charges(rates: ChargeRates, side: Side, turnover: float) -> Charges[float]:
     """Return the charges of one order. A delivery sale includes the depository fee, which is due once a day."""
     buy_turnover, sell_turnover = (turnover, 0.0) if side == Side.BUY else (0.0, turnover)
-    return sum_charges(compute_charges(rates, np.array([buy_turnover]), np.array([sell_turnover])))
+    return compute_charges(rates, buy_turnover, sell_turnover)
 
 
 def sum_charges(charges: Charges[FloatArray]) -> Charges[float]:
     return Charges(*np.sum(charges, axis=1).round(PAISA_DECIMALS).tolist())
 
 
-def compute_brokerage(rates: ChargeRates, turnover: FloatArray) -> FloatArray:
+def compute_brokerage(rates: ChargeRates, turnover: Amount) -> Amount:
     if rates.brokerage_pct is None:
-        return np.where(turnover > 0, rates.max_brokerage, 0.0)
+        return np.sign(turnover) * rates.max_brokerage
     return np.minimum(turnover * rates.brokerage_pct / 100, rates.max_brokerage)
 
 
-def round_half_up(amounts: FloatArray, decimals: int = PAISA_DECIMALS) -> FloatArray:
+def round_half_up(amounts: Amount, decimals: int = PAISA_DECIMALS) -> Amount:
     scale = 10**decimals
     return np.floor(amounts * scale + HALF_UP_OFFSET) / scale

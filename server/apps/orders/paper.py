@@ -4,7 +4,6 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple, Protocol
 
-import numpy as np
 from django.db import IntegrityError, transaction
 from django.utils import timezone
 
@@ -17,6 +16,7 @@ from apps.orders.events import paper_position_closed
 from apps.orders.messages import OrderUpdatedMessage
 from apps.orders.models import Order, OrderSource, PaperPosition
 from engine.charges import compute_charges, get_charge_rates
+from engine.ist import to_date
 from engine.markets import Broker, HoldingMode, Segment, Side
 from integrations.broker_types import OrderStatus, OrderType
 
@@ -173,16 +173,16 @@ def compute_round_trip(entry: FilledEntry, *, quantity: int, exit_price: float, 
     """Return the result of closing `quantity` of `entry`. A round trip within one date pays intraday rates."""
     instrument, side = entry.instrument, Side(entry.side)
     unit_count = quantity * instrument.contract_multiplier
-    is_same_date = timezone.localdate(entry.created_at) == timezone.localdate(exit_time)
+    is_same_date = to_date(entry.created_at.timestamp()) == to_date(exit_time.timestamp())
     rates = get_charge_rates(
         Broker(entry.charges_broker),
         Segment(instrument.segment),
         HoldingMode.INTRADAY if is_same_date else HoldingMode.OVERNIGHT,
     )
     turnovers = {side: entry.entry_price * unit_count, side.opposite: exit_price * unit_count}
-    charges = compute_charges(rates, np.array([turnovers[Side.BUY]]), np.array([turnovers[Side.SELL]]))
+    charges = compute_charges(rates, turnovers[Side.BUY], turnovers[Side.SELL])
     return PaperResult(
-        gross_pnl=side.sign * (exit_price - entry.entry_price) * unit_count, charges=float(charges.total[0])
+        gross_pnl=side.sign * (exit_price - entry.entry_price) * unit_count, charges=float(charges.total)
     )
 
 
