@@ -1,8 +1,9 @@
 import type { Schemas } from '../../api';
 
 import { Fragment } from 'react';
+import { View } from 'react-native';
 
-import { Column, createThemedStyles, RADIUS, SPACING, Text } from '../../ui';
+import { Column, createThemedStyles, RADIUS, Row, SPACING, Text } from '../../ui';
 
 interface ConditionLinesProps {
   description: Schemas['GroupDescription'];
@@ -20,11 +21,19 @@ export function ConditionLines({ description: { lines, logic } }: ConditionLines
               {logic}
             </Text>
           )}
-          <Text variant="strong">{line}</Text>
+          <Row align="stretch">
+            {isNestedGroup(line) && <View style={styles.bracket} />}
+            <Text variant="strong">{line}</Text>
+          </Row>
         </Fragment>
       ))}
     </Column>
   );
+}
+
+/** The server puts a line break between the conditions of a nested group. */
+function isNestedGroup(line: string): boolean {
+  return line.includes('\n');
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -34,4 +43,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.surface,
   },
+  bracket: { width: SPACING.xs, borderWidth: 1, borderRightWidth: 0, borderColor: colors.accent },
 }));

@@ -2,20 +2,9 @@ import type { Schemas } from '../../api';
 import type { ScreenProps } from '../../ui';
 
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
-import { useNavigation } from '@react-navigation/native';
 
 import { flattenPages } from '../../api';
-import {
-  Badge,
-  EmptyState,
-  formatRecentTime,
-  IconButton,
-  ListRow,
-  QueryList,
-  Screen,
-  SignedText,
-  Text,
-} from '../../ui';
+import { Badge, EmptyState, formatRecentTime, ListRow, QueryList, Screen, SignedText, Text } from '../../ui';
 import { formatCoveredRange, formatDateRange, formatTradeRecord } from './formatting';
 import { useBacktestHistory } from './queries';
 
@@ -42,21 +31,6 @@ export function BacktestHistoryScreen({ route, navigation }: ScreenProps<'Backte
         }
       />
     </Screen>
-  );
-}
-
-interface HistoryButtonProps {
-  strategyId: string;
-}
-
-export function HistoryButton({ strategyId }: HistoryButtonProps) {
-  const navigation = useNavigation();
-  return (
-    <IconButton
-      icon={faClockRotateLeft}
-      label="Past backtests"
-      onPress={() => navigation.navigate('BacktestHistory', { strategyId }, { pop: true })}
-    />
   );
 }
 

@@ -1,10 +1,16 @@
 import type { Schemas } from '../../api';
 
-import { formatCompactMoney, formatCount, formatDate, formatMoney, formatNumber, formatPercent } from '../../ui';
+import {
+  formatCompactMoney,
+  formatCount,
+  formatDate,
+  formatMoney,
+  formatNumber,
+  formatPercent,
+  NO_VALUE,
+} from '../../ui';
 
 const SMALL_AMOUNT_LIMIT = 100;
-
-export const NO_VALUE = '–';
 
 export function formatDateRange(start: string, end: string): string {
   return `${formatDate(start)} to ${formatDate(end)}`;

@@ -58,11 +58,11 @@ function waitForStack({ navigation }: Awaited<ReturnType<typeof renderApp>>, exp
 }
 
 describe('parseLoginRedirect', () => {
-  it('keeps the padding of a code', () => {
+  test('keeps the padding of a code', () => {
     expect(parseLoginRedirect(`${PAGE.redirect_url}?request_token=YQ==&state=state-1#_`, LOGIN).code).toBe('YQ==');
   });
 
-  it.each(['state=other&request_token=a', 'request_token=a', 'state=state-1', `${LOGIN_QUERY}&request_token=b`])(
+  test.each(['state=other&request_token=a', 'request_token=a', 'state=state-1', `${LOGIN_QUERY}&request_token=b`])(
     'refuses %s',
     (query) => {
       expect(() => parseLoginRedirect(`${PAGE.redirect_url}?${query}`, LOGIN)).toThrow('did not confirm');
@@ -71,7 +71,7 @@ describe('parseLoginRedirect', () => {
 });
 
 describe('sign-in', () => {
-  it('opens Home and keeps the broker token only in the keychain', async () => {
+  test('opens Home and keeps the broker token only in the keychain', async () => {
     const app = await renderApp({ services: createServices(LINK), isSignedIn: false });
 
     await pressButton('Continue with Zerodha');
@@ -82,7 +82,7 @@ describe('sign-in', () => {
     expect([...app.services.storage.items.values()].join()).not.toContain('broker-token');
   });
 
-  it('offers a skippable link to a user who has none', async () => {
+  test('offers a skippable link to a user who has none', async () => {
     const app = await renderApp({ services: createServices(null), isSignedIn: false });
     await pressButton('Continue with Zerodha');
     await redirectPage(LOGIN_QUERY);
@@ -94,7 +94,7 @@ describe('sign-in', () => {
 });
 
 describe('linking', () => {
-  it('returns to the same instance of the screen that asked for it', async () => {
+  test('returns to the same instance of the screen that asked for it', async () => {
     const app = await renderApp({ services: createServices(null), route: ['LinkedBrokers'] });
     const expectedKey = app.navigation.getCurrentRoute()?.key;
     await act(() => app.navigation.navigate('BrokerLink', { broker: 'zerodha' }));
@@ -107,13 +107,13 @@ describe('linking', () => {
     expect(await screen.findByText('AB1234 · Asha Rao')).toBeOnTheScreen();
   });
 
-  it('offers a login on a second phone although the link is active', async () => {
+  test('offers a login on a second phone although the link is active', async () => {
     await renderApp({ services: createServices(LINK), route: ['BrokerLink', { broker: 'zerodha' }] });
 
     expect(await screen.findByRole('button', { name: 'Log in to Zerodha' })).toBeEnabled();
   });
 
-  it('exchanges a code once when the redirect is reported twice', async () => {
+  test('exchanges a code once when the redirect is reported twice', async () => {
     const app = await renderLogin();
     const { onRedirect } = (await screen.findByLabelText('Zerodha login page')).props;
 
@@ -125,7 +125,7 @@ describe('linking', () => {
     ]);
   });
 
-  it('shows a refusal, and retries with a new state', async () => {
+  test('shows a refusal, and retries with a new state', async () => {
     const { services } = await renderLogin();
     services.transport.respond('POST /broker-links', buildErrorResponse(409, 'broker_account_in_use', 'In use.'));
     await redirectPage(LOGIN_QUERY);
@@ -137,7 +137,7 @@ describe('linking', () => {
     expect(services.transport.getRequests('POST /broker-links/start')).toHaveLength(2);
   });
 
-  it('keeps the login page when the connection returns', async () => {
+  test('keeps the login page when the connection returns', async () => {
     const { services } = await renderLogin();
     await screen.findByLabelText('Zerodha login page');
 
@@ -147,7 +147,7 @@ describe('linking', () => {
     expect(services.transport.getRequests('POST /broker-links/start')).toHaveLength(1);
   });
 
-  it('explains a page that fails to load', async () => {
+  test('explains a page that fails to load', async () => {
     await renderLogin();
 
     await fireEvent(await screen.findByLabelText('Zerodha login page'), 'error');
@@ -155,7 +155,7 @@ describe('linking', () => {
     expect(screen.getByText(/page did not load/)).toBeOnTheScreen();
   });
 
-  it('removes the token when the user unlinks', async () => {
+  test('removes the token when the user unlinks', async () => {
     const { services } = await renderApp({ services: createServices(LINK), route: ['LinkedBrokers'] });
     await services.secureStore.setItem(TOKEN_KEY, 'broker-token');
 
@@ -174,7 +174,7 @@ describe('holdings authorisation', () => {
     return renderApp({ services, route: ['HoldingsAuthorisation', { broker: 'zerodha' }] });
   }
 
-  it('presents the token from the keychain', async () => {
+  test('presents the token from the keychain', async () => {
     const { services } = await renderAuthorisation();
     await screen.findByLabelText('Authorisation page');
 
@@ -182,7 +182,7 @@ describe('holdings authorisation', () => {
     expect(request.headers.get('X-Broker-Token')).toBe('broker-token');
   });
 
-  it('closes after a success', async () => {
+  test('closes after a success', async () => {
     const app = await renderAuthorisation();
 
     await redirectPage('status=success', 'Authorisation page');
@@ -190,7 +190,7 @@ describe('holdings authorisation', () => {
     await waitForStack(app, ['Home']);
   });
 
-  it('says that nothing was sold after a failure', async () => {
+  test('says that nothing was sold after a failure', async () => {
     await renderAuthorisation();
 
     await redirectPage('status=error', 'Authorisation page');

@@ -1,16 +1,15 @@
 import type { Schemas } from '../../api';
 import type { QueryState } from '../../ui';
-import type { BrokerPosition, BrokerSection } from './positions';
+import type { BrokerSection } from './positions';
 
 import { faBriefcase } from '@fortawesome/free-solid-svg-icons/faBriefcase';
 import { faLink } from '@fortawesome/free-solid-svg-icons/faLink';
 import { useNavigation } from '@react-navigation/native';
 
-import { PnlSummary } from '../../editors/trading/PnlSummary';
-import { Banner, EmptyState, formatCompactMoney, formatPercent, QueryList, SignedText } from '../../ui';
+import { Banner, EmptyState, QueryList } from '../../ui';
 import { BrokerPositionRow } from './BrokerPositionRow';
+import { HoldingTotals, PositionTotals } from './BrokerTotals';
 import { listBrokerPositions } from './positions';
-import { useLiveTotals } from './useLiveTotals';
 
 const EMPTY_STATE_BY_SECTION = {
   positions: { title: 'No positions', message: 'Today’s trades and your open futures appear here with live P&L.' },
@@ -74,29 +73,4 @@ function EmptyPortfolio({ query: { data: portfolios = [] }, section }: BrokerPos
     );
   }
   return <EmptyState icon={faBriefcase} {...EMPTY_STATE_BY_SECTION[section]} />;
-}
-
-interface TotalsProps {
-  positions: BrokerPosition[];
-}
-
-function PositionTotals({ positions }: TotalsProps) {
-  const { pnl, cost } = useLiveTotals(positions);
-  const openCount = positions.filter(({ quantity }) => quantity !== 0).length;
-  const stats = [
-    { label: 'Open', value: openCount },
-    { label: 'Closed today', value: positions.length - openCount },
-    { label: 'Exposure', value: formatCompactMoney(cost) },
-  ];
-  return <PnlSummary label="Total P&L, before charges" pnl={pnl} stats={stats} />;
-}
-
-function HoldingTotals({ positions }: TotalsProps) {
-  const { pnl, cost } = useLiveTotals(positions);
-  const stats = [
-    { label: 'Invested', value: formatCompactMoney(cost) },
-    { label: 'Current value', value: formatCompactMoney(cost + pnl) },
-    { label: 'Return', value: cost > 0 ? <SignedText value={(pnl / cost) * 100} format={formatPercent} /> : '–' },
-  ];
-  return <PnlSummary label="Total P&L" pnl={pnl} stats={stats} />;
 }

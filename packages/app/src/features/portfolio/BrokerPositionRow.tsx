@@ -8,7 +8,7 @@ import { useIsOnline } from '../../state/connection';
 import { showToast } from '../../ui';
 import { PositionRow } from './PositionRow';
 import { listBrokerPositions } from './positions';
-import { getBrokerPortfolioOptions } from './queries';
+import { getBrokerPortfolioQueryOptions } from './queries';
 
 interface BrokerPositionRowProps {
   position: BrokerPosition;
@@ -33,7 +33,9 @@ function useExit(position: BrokerPosition) {
   const queryClient = useQueryClient();
 
   async function fetchCurrentPosition(): Promise<BrokerPosition | undefined> {
-    const portfolios = isOnline ? await queryClient.fetchQuery(getBrokerPortfolioOptions(api)).catch(() => []) : [];
+    const portfolios = isOnline
+      ? await queryClient.fetchQuery(getBrokerPortfolioQueryOptions(api)).catch(() => [])
+      : [];
     const portfolio = portfolios.find(({ broker }) => broker === position.broker);
     if (!portfolio || portfolio.error_message) return position;
     return listBrokerPositions([portfolio], position.section).find(

@@ -10,7 +10,7 @@ export const PAPER_PORTFOLIO_KEY = ['portfolio', 'paper'];
 // No message announces a trade that was made in the broker's own app.
 const POLL_INTERVAL_MS = 15_000;
 
-export function getBrokerPortfolioOptions(api: ApiClient) {
+export function getBrokerPortfolioQueryOptions(api: ApiClient) {
   return queryOptions({
     ...PERSISTED_QUERY,
     queryKey: BROKER_PORTFOLIO_KEY,
@@ -25,7 +25,7 @@ export function usePortfolios() {
   useBrokers();
   useInvalidateOnMessage('order_updated', (message) => (message.is_paper ? PAPER_PORTFOLIO_KEY : BROKER_PORTFOLIO_KEY));
   return {
-    brokerQuery: useQuery({ ...getBrokerPortfolioOptions(api), ...polling }),
+    brokerQuery: useQuery({ ...getBrokerPortfolioQueryOptions(api), ...polling }),
     paperQuery: useQuery({
       ...PERSISTED_QUERY,
       ...polling,

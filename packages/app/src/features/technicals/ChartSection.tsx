@@ -63,7 +63,7 @@ export function ChartSection({ symbol, timeframe }: ChartSectionProps) {
           )}
         </QueryView>
       </View>
-      <Row gap="none" isWrapping style={styles.chips}>
+      <Row rowGap="none" isWrapping style={styles.chips}>
         <Chip icon={faPlus} label="Add indicator" onPress={openSheet} />
         {statuses.map(({ name }, index) => (
           <Chip key={index} label={name} onRemove={() => removeOperand(index)} />
@@ -87,5 +87,5 @@ export function ChartSection({ symbol, timeframe }: ChartSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: { columnGap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  chips: { paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,16 @@
 import type { Schemas } from '../../api';
 
-import { Badge, createThemedStyles, formatNumber, HAIRLINE_WIDTH, Row, SectionLabel, SPACING, Text } from '../../ui';
+import {
+  Badge,
+  createThemedStyles,
+  formatNumber,
+  HAIRLINE_WIDTH,
+  NO_VALUE,
+  Row,
+  SectionLabel,
+  SPACING,
+  Text,
+} from '../../ui';
 import { getRatingAppearance } from './ratings';
 
 interface ComponentTableProps {
@@ -19,7 +29,7 @@ export function ComponentTable({ title, group, decimalCount }: ComponentTablePro
         return (
           <Row key={name} accessible style={styles.row}>
             <Text style={styles.name}>{name}</Text>
-            <Text variant="strong">{value === null ? '–' : formatNumber(value, decimalCount)}</Text>
+            <Text variant="strong">{value === null ? NO_VALUE : formatNumber(value, decimalCount)}</Text>
             <Text color={color} align="right" style={styles.vote}>
               {vote ? label : 'No vote'}
             </Text>

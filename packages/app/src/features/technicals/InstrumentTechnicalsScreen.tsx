@@ -10,7 +10,7 @@ import { InstrumentPicker, useRecentInstruments } from '../../editors/instrument
 import { createPreferenceHook } from '../../state/preferences';
 import { IconButton, QueryView, Screen, useRefreshControl } from '../../ui';
 import { PriceHeader } from './PriceHeader';
-import { useTechnicals } from './technicalsQueries';
+import { useTechnicals } from './queries';
 import { TechnicalSummary } from './TechnicalSummary';
 import { TimeframeRatings } from './TimeframeRatings';
 import { TradeButtons } from './TradeButtons';

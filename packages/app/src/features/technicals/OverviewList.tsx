@@ -9,8 +9,8 @@ import { createPreferenceHook } from '../../state/preferences';
 import { ChipGroup, EmptyState, QueryList, Row, SPACING, Text } from '../../ui';
 import { ORDER_OPTIONS, sortOverviewRows } from './overviewOrder';
 import { OverviewRow } from './OverviewRow';
+import { useOverview } from './queries';
 import { QuoteStatus } from './QuoteStatus';
-import { useOverview } from './technicalsQueries';
 import { useLatestQuote } from './useLatestQuote';
 
 // Rows subscribe to prices while they are mounted, so few are kept beyond the screen.

@@ -11,6 +11,7 @@ import {
   formatPercent,
   getSignColor,
   ListRow,
+  NO_VALUE,
   Row,
   SignedText,
   Text,
@@ -55,7 +56,7 @@ function RowPrice(props: QuotedInstrument) {
   const change = getDayChange(quote);
   return (
     <Column gap="none" align="flex-end" style={styles.price}>
-      <Text variant="strong">{quote ? formatNumber(quote.last_price, props.instrument.price_decimals) : '–'}</Text>
+      <Text variant="strong">{quote ? formatNumber(quote.last_price, props.instrument.price_decimals) : NO_VALUE}</Text>
       {change && <SignedText variant="caption" value={change.percentage} format={formatPercent} />}
     </Column>
   );

@@ -1,6 +1,8 @@
 const LAKH = 100_000;
 const CRORE = 100 * LAKH;
 
+export const NO_VALUE = '–';
+
 /** Formats with Indian digit grouping: 1,23,456.70. A value that rounds to zero has no sign. */
 export function formatNumber(value: number, decimalCount = 0): string {
   const digits = Math.abs(value).toFixed(decimalCount);

@@ -1,9 +1,10 @@
 import type { Schemas } from '../../../api';
 
-import { Column, formatCount, SectionLabel, SignedText, StatGrid, Text } from '../../../ui';
-import { formatProfitFactor, NO_VALUE } from '../formatting';
-import { BuyAndHoldComparison, ExitReasons } from './BarSections';
+import { Column, formatCount, NO_VALUE, SectionLabel, SignedText, StatGrid, Text } from '../../../ui';
+import { formatProfitFactor } from '../formatting';
+import { BuyAndHoldComparison } from './BuyAndHoldComparison';
 import { Costs } from './Costs';
+import { ExitReasons } from './ExitReasons';
 import { PeriodComparison } from './PeriodComparison';
 
 export interface AnalysisProps {

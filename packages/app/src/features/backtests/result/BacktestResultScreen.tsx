@@ -2,7 +2,7 @@ import type { ScreenProps } from '../../../ui';
 
 import { isBacktestUnfinished } from '../../../api/backtests';
 import { Button, EqualColumns, QueryView, Screen } from '../../../ui';
-import { HistoryButton } from '../BacktestHistoryScreen';
+import { HistoryButton } from '../HistoryButton';
 import { useBacktest } from '../queries';
 import { getSetupParams } from '../setup/settings';
 import { FailureView } from './FailureView';

@@ -3,8 +3,8 @@ import type { Schemas } from '../../../api';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, formatPercent, ListRow, Row, SignedText, SPACING, StatGrid, Text } from '../../../ui';
-import { formatCoveredRange, formatShortMoney, formatTradeRecord, NO_VALUE } from '../formatting';
+import { Badge, formatPercent, ListRow, NO_VALUE, Row, SignedText, SPACING, StatGrid, Text } from '../../../ui';
+import { formatCoveredRange, formatShortMoney, formatTradeRecord } from '../formatting';
 
 const COLUMNS = [
   ['max_gain', 'Max gain'],

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import { BROKER_NAMES } from '../../../api';
 import { Button, formatCount, FormField, NumberField, Screen, SectionLabel, showServerErrors, Text } from '../../../ui';
-import { HistoryButton } from '../BacktestHistoryScreen';
+import { HistoryButton } from '../HistoryButton';
 import { useStartBacktest } from '../queries';
 import { RangeFields } from './RangeFields';
 import { getDefaultSettings, SETTINGS_SCHEMA } from './settings';

@@ -1,13 +1,12 @@
 import type { Schemas } from '../../../api';
 import type { ScreenProps } from '../../../ui';
 
-import { EXIT_REASON_LABELS, formatCandleTime } from '../../../editors/trading/labels';
+import { EXIT_REASON_LABELS, formatCandleTime, formatQuantity } from '../../../editors/trading/labels';
 import {
   Badge,
   Button,
   Column,
   EqualColumns,
-  formatCount,
   formatNumber,
   formatPrice,
   KeyValueRow,
@@ -60,7 +59,7 @@ interface TradeDetailsProps {
 
 function TradeDetails({ report }: TradeDetailsProps) {
   const { backtest, trade, segment } = report;
-  const quantity = formatCount(trade.quantity, segment === 'equity' ? 'share' : 'lot');
+  const quantity = formatQuantity(trade.quantity, segment);
   const buildFillStat = (isBuy: boolean, time: string, price: number) => ({
     label: `${isBuy ? 'Bought' : 'Sold'} ${quantity} at`,
     value: (

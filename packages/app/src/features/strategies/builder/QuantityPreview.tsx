@@ -2,17 +2,8 @@ import type { Schemas } from '../../../api';
 
 import { useState } from 'react';
 
-import {
-  Banner,
-  Button,
-  Column,
-  formatCompactMoney,
-  formatCount,
-  formatPrice,
-  Row,
-  SectionLabel,
-  Text,
-} from '../../../ui';
+import { formatQuantity } from '../../../editors/trading/labels';
+import { Banner, Button, Column, formatCompactMoney, formatPrice, Row, SectionLabel, Text } from '../../../ui';
 import { usePreview } from './usePreview';
 import { useStrategyValue } from './useStrategyForm';
 
@@ -63,7 +54,7 @@ function QuantityRow({ instrument, last_price, quantity, position_value }: Schem
       {hasPrice ? (
         <Text align="right">
           <Text variant="strong" color={quantity === 0 ? 'warning' : 'textStrong'}>
-            {formatCount(quantity, instrument.segment === 'equity' ? 'share' : 'lot')}
+            {formatQuantity(quantity, instrument.segment)}
           </Text>
           <Text variant="caption"> · {formatCompactMoney(position_value)}</Text>
         </Text>

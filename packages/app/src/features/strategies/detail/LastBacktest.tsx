@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import dayjs from 'dayjs';
 
 import { useLatestBacktest } from '../../../api/backtests';
-import { formatCount, formatDate, formatMoney, formatPercent, ListRow, SignedText, Text } from '../../../ui';
+import { formatCount, formatDate, formatPercent, ListRow, SignedText, Text } from '../../../ui';
 
 interface LastBacktestProps {
   strategy: Strategy;
@@ -35,7 +35,7 @@ export function LastBacktest({ strategy }: LastBacktestProps) {
     >
       {summary ? (
         <>
-          <SignedText variant="price" value={summary.pnl} format={formatMoney} />
+          <SignedText variant="price" value={summary.pnl} />
           <Text>
             {formatCount(summary.trade_count, 'trade')}
             {summary.win_rate_pct !== null && ` · ${formatPercent(summary.win_rate_pct, 0)} won`} · after charges
