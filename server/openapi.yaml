@@ -595,6 +595,45 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /deployment-positions/{position_id}/exit:
+    post:
+      operationId: deployment_positions_exit_create
+      description: Place an exit, as `POST /orders` does, for at most the open quantity
+        of this position.
+      parameters:
+      - in: header
+        name: X-Broker-Token
+        schema:
+          type: string
+        description: The broker access token from the phone's keychain. Without it
+          the error is `broker_token_expired`.
+      - in: path
+        name: position_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - deployment-positions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDraftRequest'
+        required: true
+      security:
+      - accessToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /deployment-positions/{position_id}/stop-loss:
     post:
       operationId: deployment_positions_stop_loss_create
@@ -3961,6 +4000,9 @@ components:
           - $ref: '#/components/schemas/Order'
           nullable: true
           description: The working stop-loss order at the broker.
+        is_monitored:
+          type: boolean
+          description: False once it is closed or its deployment is stopped.
         exit_price:
           type: number
           format: double
@@ -4007,6 +4049,7 @@ components:
       - has_stop_trailed
       - id
       - instrument
+      - is_monitored
       - is_paper
       - last_price
       - open_quantity

@@ -42,15 +42,28 @@ def build_orphaned_stop_alert(stop: Order) -> NotificationDraft:
     )
 
 
-def build_ended_stop_alert(stop: Order, position: Position, *, has_lapsed: bool) -> NotificationDraft:
+def build_ended_stop_alert(stop: Order, entry_signal_id: UUID, *, has_lapsed: bool) -> NotificationDraft:
+    """The notification opens the entry alert, which has the button that places the stop-loss order."""
+    outcome = "lapsed" if has_lapsed else f"was {stop.status}"
     return NotificationDraft(
         user_id=stop.user_id,
         deduplication_key=f"ended-stop:{stop.id}",
         kind=NotificationKind.WARNING,
-        title=f"Your {stop.instrument.symbol} stop-loss order {'lapsed' if has_lapsed else f'was {stop.status}'}",
+        title=f"{stop.instrument.symbol} is unprotected: its stop-loss order {outcome}",
         body="The position is still open, and its stop is now only an alert. "
-        + ("Place the order again after the next open." if has_lapsed else "You can place the order again."),
-        link_path=f"deployments/{position.deployment_id}",
+        + ("Place the order again after the next open." if has_lapsed else "Place the order again, or exit."),
+        link_path=f"alerts/{entry_signal_id}",
+    )
+
+
+def build_unmonitored_fill_alert(order: Order) -> NotificationDraft:
+    return NotificationDraft(
+        user_id=order.user_id,
+        deduplication_key=f"unmonitored-fill:{order.id}",
+        kind=NotificationKind.WARNING,
+        title=f"Your {order.instrument.symbol} entry filled, but gets no exit alerts",
+        body="Its deployment has ended or already has another position in this instrument. Manage it from Portfolio.",
+        link_path=f"orders/{order.id}",
     )
 
 
@@ -84,6 +97,17 @@ def build_relink_alert(user_id: UUID, broker: str | None, day: date) -> Notifica
         kind=NotificationKind.WARNING,
         title=f"Log in to {get_broker_name(broker) if broker else 'your broker'} before the market opens",
         body="You have a live deployment, and its alerts cannot be executed until you log in.",
+        link_path="brokers",
+    )
+
+
+def build_ended_login_alert(user_id: UUID, broker: str, day: date) -> NotificationDraft:
+    return NotificationDraft(
+        user_id=user_id,
+        deduplication_key=f"ended-login:{broker}:{day}",
+        kind=NotificationKind.WARNING,
+        title=f"Log in to {get_broker_name(broker)} now",
+        body="A deployment has a position or an open order there. Until you log in, Niyam cannot see fills or exit.",
         link_path="brokers",
     )
 

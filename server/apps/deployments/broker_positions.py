@@ -12,7 +12,7 @@ from apps.brokers.clients import get_reader
 from apps.brokers.models import BrokerLink
 from apps.brokers.refusals import translate_broker_errors
 from apps.deployments.alerts import build_external_exit_alert
-from apps.deployments.fills import reduce_position
+from apps.deployments.fills import reduce_position, warn_of_ended_stop
 from apps.deployments.models import Position
 from apps.deployments.selectors import list_segments, select_monitored_positions
 from apps.market.quotes import QuoteState, get_quote
@@ -70,15 +70,32 @@ def sync_link_positions(link: BrokerLink) -> None:
 
 @transaction.atomic
 def apply_held_quantity(quantities_before_read: dict[UUID, int], held_quantity: int) -> None:
-    """Reduce positions that share one broker position, oldest first, until they total `held_quantity`."""
+    """Reduce positions that share one broker position until they total `held_quantity`.
+
+    A position of exactly the missing quantity goes first, and then the oldest.
+    """
     positions = Position.objects.select_for_update(no_key=True).filter(id__in=quantities_before_read).order_by("id")
     if {position.id: position.open_quantity for position in positions} != quantities_before_read:
         return
     missing_quantity = max(sum(quantities_before_read.values()) - held_quantity, 0)
-    for position in sorted(positions, key=lambda position: position.created_at):
+    sort_keys = {position: (position.open_quantity != missing_quantity, position.created_at) for position in positions}
+    for position in sorted(positions, key=lambda position: sort_keys[position]):
         shortfall = min(missing_quantity, position.open_quantity)
         missing_quantity -= shortfall
         apply_shortfall(position, shortfall)
+        if is_confirmed_open(position, shortfall):
+            warn_of_ended_stop(position)
+
+
+def is_confirmed_open(position: Position, shortfall: int) -> bool:
+    """Return False while the broker's positions may still be lagging behind an exit of all of `position`."""
+    if position.closed_at or position.shortfall_confirms_at:
+        return False
+    return shortfall > 0 or not is_recent(find_manual_exit(position, position.open_quantity))
+
+
+def is_recent(order: Order | None) -> bool:
+    return order is not None and timezone.now() - order.created_at < CONFIRMATION_DELAY
 
 
 def apply_shortfall(position: Position, shortfall: int) -> None:
@@ -89,8 +106,7 @@ def apply_shortfall(position: Position, shortfall: int) -> None:
         return
 
     order = find_manual_exit(position, shortfall)
-    is_explained = order is not None and now - order.created_at < CONFIRMATION_DELAY
-    if not is_explained and now < position.shortfall_confirms_at:
+    if not is_recent(order) and now < position.shortfall_confirms_at:
         return
     position.external_exit_value += estimate_exit_price(position, order) * shortfall
     reduce_position(position, shortfall, reason="")

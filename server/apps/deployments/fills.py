@@ -5,7 +5,7 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from apps.common.websocket import send_user_message
-from apps.deployments.alerts import build_ended_stop_alert, build_orphaned_stop_alert
+from apps.deployments.alerts import build_ended_stop_alert, build_orphaned_stop_alert, build_unmonitored_fill_alert
 from apps.deployments.messages import DeploymentUpdatedMessage
 from apps.deployments.models import Bot, Position, Signal
 from apps.deployments.positions import build_position, compute_live_deadline, record_entry
@@ -27,6 +27,10 @@ def apply_entry_update(order: Order) -> None:
         return
     rules = parse_snapshot(signal.deployment.snapshot).rules
     position = lock_position(entry_order=order)
+    if (position is None or position.closed_at) and not can_open_position(signal.bot):
+        if order.filled_quantity > (position.quantity if position else 0):
+            create_notification(build_unmonitored_fill_alert(order))
+        return
     if position is None:
         position = build_position(signal, order, compute_live_deadline(signal), charges_broker=order.broker)
     record_entry(position, rules, quantity=order.filled_quantity, price=order.average_price or signal.price)
@@ -38,6 +42,10 @@ def apply_entry_update(order: Order) -> None:
     Bot.objects.filter(id=signal.bot_id).update(is_awaiting_reset=False)
 
 
+def can_open_position(bot: Bot) -> bool:
+    return bot.cursor_id is not None and not bot.positions.filter(closed_at=None).exists()
+
+
 def apply_exit_update(order: Order, previous_filled_quantity: int) -> None:
     """Apply an exit or stop-loss order that has an `entry_order`."""
     position = lock_position(entry_order=order.entry_order_id)
@@ -45,8 +53,6 @@ def apply_exit_update(order: Order, previous_filled_quantity: int) -> None:
         return
     if order.filled_quantity > previous_filled_quantity:
         reduce_position(position, order.filled_quantity - previous_filled_quantity, get_exit_reason(order, position))
-    if position.open_quantity and not order.is_working:
-        warn_of_ended_stop(position)
 
 
 def apply_paper_exit(paper_position: PaperPosition) -> None:
@@ -85,7 +91,8 @@ def warn_of_ended_stop(position: Position) -> None:
     if stop is None or stop.status not in (OrderStatus.CANCELLED, OrderStatus.REJECTED):
         return
     if not select_competing_orders(stop).filter(~IS_STOP_LOSS, is_exit=True).exists():
-        create_notification(build_ended_stop_alert(stop, position, has_lapsed=has_session_ended(stop)))
+        entry_signal = Signal.objects.get(order=position.entry_order_id)
+        create_notification(build_ended_stop_alert(stop, entry_signal.id, has_lapsed=has_session_ended(stop)))
 
 
 def has_session_ended(order: Order) -> bool:

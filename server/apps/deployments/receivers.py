@@ -52,17 +52,19 @@ def handle_order_update(order: Order, previous_filled_quantity: int, **_: Any) -
         apply_exit_update(order, previous_filled_quantity)
     elif order.source == OrderSource.SIGNAL:
         apply_entry_update(order)
-    elif not order.is_working:
-        handle_finished_manual_order(order)
+        return
+    if not order.is_working:
+        check_related_positions(order)
 
 
-def handle_finished_manual_order(order: Order) -> None:
-    """Only the broker knows whether `order` closed a deployment's position or one of the user's own."""
+def check_related_positions(order: Order) -> None:
+    """The finished `order` can have reduced any position in its instrument, or cancelled its stop-loss order."""
     positions = select_monitored_positions().filter(
         deployment__user=order.user_id, entry_order__broker=order.broker, instrument=order.instrument_id
     )
-    if order.filled_quantity == 0:
+    if order.entry_order_id or order.filled_quantity == 0:
         for position in positions:
             warn_of_ended_stop(position)
     elif positions.exists():
+        # Only the broker knows whether `order` closed a deployment's position or one of the user's own.
         transaction.on_commit(lambda: sync_positions.delay(str(order.user_id), order.broker), robust=True)

@@ -8,10 +8,20 @@ from django.conf import settings
 from django.db.models import Max
 
 from apps.brokers.models import BrokerLink
-from apps.deployments.alerts import build_ended_stop_alert, build_relink_alert, build_stale_feed_alert
+from apps.deployments.alerts import (
+    build_ended_login_alert,
+    build_ended_stop_alert,
+    build_relink_alert,
+    build_stale_feed_alert,
+)
 from apps.deployments.choices import DeploymentState, DeploymentType
-from apps.deployments.models import Deployment, FeedProgress
-from apps.deployments.selectors import list_segments, select_monitored_positions, select_working_stops
+from apps.deployments.models import Deployment, FeedProgress, Signal
+from apps.deployments.selectors import (
+    list_segments,
+    select_monitored_positions,
+    select_working_entries,
+    select_working_stops,
+)
 from apps.market.calendars import get_calendar, get_calendars
 from apps.market.quotes import QuoteState
 from apps.notifications.services import create_notifications
@@ -39,9 +49,23 @@ def warn_of_lapsed_stops() -> None:
     closed_segments = list_segments(QuoteState.CLOSED)
     stops = select_working_stops().filter(product=HoldingMode.OVERNIGHT, instrument__segment__in=closed_segments)
     stop_by_entry_id = {stop.entry_order_id: stop for stop in stops}
+    entry_signals = Signal.objects.filter(order__in=list(stop_by_entry_id), position__in=select_monitored_positions())
     create_notifications(
-        build_ended_stop_alert(stop_by_entry_id[position.entry_order_id], position, has_lapsed=True)
-        for position in select_monitored_positions().filter(entry_order__in=list(stop_by_entry_id))
+        build_ended_stop_alert(stop_by_entry_id[signal.order_id], signal.id, has_lapsed=True)
+        for signal in entry_signals
+    )
+
+
+def warn_of_ended_logins() -> None:
+    """Warn once a day, during the session, if the broker of a position or a working entry order cannot be read."""
+    in_session = {"instrument__segment__in": list_segments(QuoteState.LIVE, QuoteState.STALE)}
+    positions = select_monitored_positions().filter(paper_position=None, **in_session)
+    accounts: set[tuple[UUID, str | None]] = set(positions.values_list("deployment__user", "entry_order__broker"))
+    accounts.update(select_working_entries().filter(**in_session).values_list("deployment__user", "order__broker"))
+    create_notifications(
+        build_ended_login_alert(user_id, broker, to_date(time.time()))
+        for user_id, broker in find_missing_logins(entering_user_ids=set(), position_accounts=accounts)
+        if broker
     )
 
 

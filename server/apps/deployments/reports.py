@@ -19,6 +19,7 @@ class PositionReport(NamedTuple):
     last_price: float
     pnl: float
     stop_order: Order | None
+    is_monitored: bool
 
     @property
     def broker(self) -> str | None:
@@ -39,8 +40,12 @@ class DeploymentReport(NamedTuple):
 def build_position_reports(positions: Collection[Position]) -> list[PositionReport]:
     stops = select_working_stops().filter(entry_order__in=[position.entry_order_id for position in positions])
     stop_by_entry_id = {stop.entry_order_id: stop for stop in stops}
+    monitored_positions = select_monitored_positions().filter(id__in=[position.id for position in positions])
+    monitored_ids = set(monitored_positions.values_list("id", flat=True))
     return [
-        PositionReport(position, last_price, pnl, stop_by_entry_id.get(position.entry_order_id))
+        PositionReport(
+            position, last_price, pnl, stop_by_entry_id.get(position.entry_order_id), position.id in monitored_ids
+        )
         for position, last_price, pnl in value_positions(positions)
     ]
 

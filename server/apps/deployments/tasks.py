@@ -14,7 +14,7 @@ from apps.deployments.bots.progress import record_opening_prices
 from apps.deployments.bots.runner import run_next_batch
 from apps.deployments.broker_positions import list_links_with_positions, sync_link_positions
 from apps.deployments.lifecycle import expire_deployments
-from apps.deployments.reminders import remind_to_relink, warn_of_lapsed_stops, warn_of_stale_feed
+from apps.deployments.reminders import remind_to_relink, warn_of_ended_logins, warn_of_lapsed_stops, warn_of_stale_feed
 
 logger = logging.getLogger(__name__)
 
@@ -48,6 +48,7 @@ def run_housekeeping() -> None:
     expire_deployments()
     warn_of_stale_feed()
     warn_of_lapsed_stops()
+    warn_of_ended_logins()
     remind_to_relink()
 
 

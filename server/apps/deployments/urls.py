@@ -15,6 +15,7 @@ urlpatterns = [
     path("bots/<int:bot_id>", views.BotExplanationView.as_view()),
     path("signals/<uuid:signal_id>", views.SignalDetailView.as_view()),
     path("signals/<uuid:signal_id>/execute", views.SignalExecutionView.as_view()),
+    path("deployment-positions/<uuid:position_id>/exit", views.PositionExitView.as_view()),
     path("deployment-positions/<uuid:position_id>/stop-loss", views.StopLossView.as_view()),
     path("risk-limits", views.RiskOverviewView.as_view()),
     path("risk-limits/<slug:deployment_type>", views.RiskLimitsView.as_view()),

@@ -137,6 +137,19 @@ class SignalExecutionView(APIView):
         return Response(OrderSerializer(order).data, status.HTTP_201_CREATED)
 
 
+class PositionExitView(APIView):
+    @extend_schema(request=OrderDraftSerializer, responses={201: OrderSerializer}, parameters=[BROKER_TOKEN_PARAMETER])
+    def post(self, request: Request, position_id: UUID) -> Response:
+        """Place an exit, as `POST /orders` does, for at most the open quantity of this position."""
+        order = execution.exit_position(
+            user=get_request_user(request),
+            position_id=position_id,
+            draft=validate_input(OrderDraftSerializer, request.data),
+            access_token=get_presented_token(request),
+        )
+        return Response(OrderSerializer(order).data, status.HTTP_201_CREATED)
+
+
 class StopLossView(APIView):
     @extend_schema(
         request=StopLossInputSerializer, responses={201: OrderSerializer}, parameters=[BROKER_TOKEN_PARAMETER]

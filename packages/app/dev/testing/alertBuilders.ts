@@ -62,6 +62,7 @@ export function buildDeploymentPosition(
     deadline_timestamp: null,
     deadline_reason: '',
     stop_order: null,
+    is_monitored: true,
     exit_price: null,
     exit_reason: '',
     closed_at: null,

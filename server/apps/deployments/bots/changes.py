@@ -19,7 +19,7 @@ from apps.orders.models import OrderSource, PaperPosition
 from apps.orders.paper import fill_paper_entry, fill_paper_exit, save_paper_positions
 from engine.conditions import ConditionResult
 from engine.ist import to_datetime
-from engine.levels import Levels
+from engine.levels import Levels, is_stop_hit
 
 POSITION_FIELDS = [
     "stop_price",
@@ -58,9 +58,11 @@ class Changes:
     def set_awaiting_reset(self, bot: BotState, is_awaiting_reset: bool) -> None:
         bot.is_awaiting_reset = self.bot_updates[bot.id]["is_awaiting_reset"] = is_awaiting_reset
 
-    def move_stop(self, bot: BotState, position: Position, levels: Levels) -> None:
+    def move_stop(self, bot: BotState, position: Position, levels: Levels, close: float) -> None:
+        """An ignored stop can alert again only if the price has recovered beyond the new stop."""
         position.levels = levels
-        position.alerted_reasons = [reason for reason in position.alerted_reasons if reason not in STOP_REASONS]
+        if not is_stop_hit(bot.strategy.level_rules, levels, close):
+            position.alerted_reasons = [reason for reason in position.alerted_reasons if reason not in STOP_REASONS]
         self.positions.add(position)
         self.trailed_deployments.add((bot.user.id, bot.deployment.id))
 

@@ -18,7 +18,7 @@ from engine.timing import is_entry_allowed
 def run_bot(bot: BotState, run: InstrumentRun, changes: Changes) -> None:
     for step in run.steps:
         if step.kind is not StepKind.SESSION_OPEN and (position := get_position_in_candle(bot, run, step)):
-            check_levels(bot, position, step, changes)
+            check_levels(bot, position, run, step, changes)
         if step.kind is StepKind.SESSION_CLOSE:
             continue
         if get_position_in_candle(bot, run, step):
@@ -36,12 +36,11 @@ def get_position_in_candle(bot: BotState, run: InstrumentRun, step: Step) -> Pos
     return None
 
 
-def check_levels(bot: BotState, position: Position, step: Step, changes: Changes) -> None:
+def check_levels(bot: BotState, position: Position, run: InstrumentRun, step: Step, changes: Changes) -> None:
     """Catch what the checks of last prices missed in the candle, then trail the stop."""
     candle = step.candle
     if not position.is_paper and position.created_at.timestamp() > candle.timestamp:
-        # Of the candle of a live fill, only the close is known to be later than the fill.
-        candle = candle._replace(open=candle.close, high=candle.close, low=candle.close)
+        candle = run.clip_candle(step, position.created_at.timestamp())
 
     def raise_exit(reason: str, price: float) -> None:
         changes.raise_exit(bot, Trigger(reason, price, step.close_timestamp - 1, candle.timestamp))
@@ -57,7 +56,7 @@ def check_levels(bot: BotState, position: Position, step: Step, changes: Changes
 
     levels = trail_stop(bot.strategy.level_rules, position.levels, candle.high, candle.low)
     if position.closed_at is None and levels != position.levels:
-        changes.move_stop(bot, position, levels)
+        changes.move_stop(bot, position, levels, candle.close)
 
 
 def check_deadline_without_candle(bot: BotState, run: InstrumentRun, changes: Changes) -> None:

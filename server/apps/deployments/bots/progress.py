@@ -1,7 +1,7 @@
 """Records in PostgreSQL what the market has done, which is what makes a `CandleCursor` due."""
 
 import time
-from datetime import date
+from datetime import date, timedelta
 from typing import NamedTuple
 
 from django.db.models import Exists, OuterRef, Value
@@ -15,7 +15,7 @@ from apps.market.models import Instrument
 from apps.market.quotes import Quote, QuoteState, get_market_states, get_quotes
 from engine.calendar import TradingCalendar
 from engine.candles import Candles
-from engine.ist import to_date
+from engine.ist import to_date, to_timestamp
 from engine.markets import EXCHANGE_BY_SEGMENT, Segment
 from engine.sessions import get_candle_period
 from engine.timeframes import Timeframe
@@ -36,6 +36,9 @@ def record_closed_candles(contract_ids: list[int], close_timestamp: int, *, is_b
 def mark_daily_cursors_due(contract_ids: list[int], day: date) -> None:
     cursors = CandleCursor.objects.filter(progress__in=add_dynamic_ids(contract_ids, day), timeframe=Timeframe.DAY_1)
     cursors.update(next_close_timestamp=0)
+    # An opening that was processed before this candle arrived is processed again.
+    day_end_timestamp = to_timestamp(day + timedelta(days=1))
+    cursors.filter(opening_timestamp__gte=day_end_timestamp).update(opening_timestamp=to_timestamp(day))
 
 
 def add_dynamic_ids(contract_ids: list[int], day: date) -> list[int]:

@@ -5,8 +5,8 @@ A cursor advances in the transaction that stores its signals, so each candle is 
 
 import logging
 import time
-from collections import defaultdict
 from collections.abc import Iterable
+from operator import attrgetter
 
 from django.db import OperationalError, transaction
 from django.db.models import F, Q
@@ -38,6 +38,8 @@ CURSOR_FIELDS = ["last_candle_timestamp", "opening_timestamp", "next_close_times
 
 Calendars = dict[Exchange, TradingCalendar]
 
+get_batch_key = attrgetter("timeframe", "progress.announced_until")
+
 
 @transaction.atomic
 def run_next_batch() -> bool:
@@ -48,11 +50,7 @@ def run_next_batch() -> bool:
         return False
 
     calendars = get_calendars()
-    groups = defaultdict(list)
-    for cursor in cursors:
-        groups[cursor.timeframe, cursor.progress.announced_until].append(cursor)
-    for group in groups.values():
-        run_isolating_errors(group, calendars, stale_segments)
+    run_isolating_errors(cursors, calendars, stale_segments)
     for cursor in cursors:
         schedule_cursor(cursor, calendars)
     CandleCursor.objects.bulk_create(cursors, update_conflicts=True, unique_fields=["id"], update_fields=CURSOR_FIELDS)
@@ -60,6 +58,7 @@ def run_next_batch() -> bool:
 
 
 def claim_due_cursors(stale_segments: list[Segment]) -> list[CandleCursor]:
+    """Return cursors of one batch key, so that the transaction locks its users in one statement and in id order."""
     has_closed_candle = Q(next_close_timestamp__lte=F("progress__closed_until"))
     has_new_opening = Q(opening_timestamp__lt=F("progress__opening_timestamp"))
     cursors = CandleCursor.objects.filter(has_closed_candle | has_new_opening).exclude(
@@ -67,7 +66,8 @@ def claim_due_cursors(stale_segments: list[Segment]) -> list[CandleCursor]:
         progress__closed_until__gt=int(time.time()) - STALE_FEED_GRACE_SECONDS,
     )
     locked_cursors = cursors.select_for_update(no_key=True, skip_locked=True, of=["self"])
-    return list(locked_cursors.select_related("progress__instrument").order_by("timeframe", "id")[:BATCH_SIZE])
+    due_cursors = list(locked_cursors.select_related("progress__instrument").order_by("timeframe", "id")[:BATCH_SIZE])
+    return [cursor for cursor in due_cursors if get_batch_key(cursor) == get_batch_key(due_cursors[0])]
 
 
 def run_isolating_errors(cursors: list[CandleCursor], calendars: Calendars, stale_segments: list[Segment]) -> None:

@@ -4,16 +4,17 @@ import time
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import cached_property
 from typing import NamedTuple
 
 from django.conf import settings
 
 from apps.deployments.choices import SkipReason
 from apps.deployments.models import CandleCursor
-from apps.market.candles.reading import CandlesByTimeframe
+from apps.market.candles.reading import CandlesByTimeframe, load_closed_candles
 from apps.market.models import Instrument
 from engine.calendar import TradingCalendar
-from engine.candles import Candle
+from engine.candles import Candle, Candles
 from engine.conditions import Evaluator
 from engine.ist import to_date, to_timestamp
 from engine.timeframes import Timeframe
@@ -75,6 +76,27 @@ class InstrumentRun:
             session = self.calendar.get_candle_session(to_date(candle.timestamp))
             return candle.open, max(candle.timestamp, session.open_timestamp)
         return self.cursor.progress.opening_price, self.cursor.progress.opening_timestamp
+
+    def clip_candle(self, step: Step, start_timestamp: float) -> Candle:
+        """Return the part of the candle of `step` that is known to be later than `start_timestamp`."""
+        close = step.candle.close
+        clipped_candle = step.candle._replace(open=close, high=close, low=close)
+        if step.close_timestamp - start_timestamp < Timeframe.MINUTE_1.seconds:
+            return clipped_candle
+        start_index, end_index = self._minute_candles.timestamp.searchsorted([start_timestamp, step.close_timestamp])
+        minutes = self._minute_candles[start_index:end_index]
+        high, low = minutes.high.max(initial=close).item(), minutes.low.min(initial=close).item()
+        return clipped_candle._replace(high=high, low=low)
+
+    @cached_property
+    def _minute_candles(self) -> Candles:
+        return load_closed_candles(
+            [self.contract],
+            {Timeframe.MINUTE_1: 0},
+            start_timestamp=self.steps[0].candle.timestamp,
+            as_of=self.steps[-1].close_timestamp,
+            calendars={self.calendar.exchange: self.calendar},
+        )[self.contract.id][Timeframe.MINUTE_1]
 
     def find_data_fault(self, step: Step) -> SkipReason | None:
         """Return why the price of `step` is too old to enter at."""

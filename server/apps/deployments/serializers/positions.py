@@ -33,6 +33,7 @@ class DeploymentPositionSerializer(serializers.Serializer):
     )
     deadline_reason = serializers.ChoiceField(["", *SignalReason.values], source="position.deadline_reason")
     stop_order = OrderSerializer(allow_null=True, help_text="The working stop-loss order at the broker.")
+    is_monitored = serializers.BooleanField(help_text="False once it is closed or its deployment is stopped.")
 
     exit_price = serializers.FloatField(source="position.exit_price", allow_null=True)
     exit_reason = serializers.ChoiceField(

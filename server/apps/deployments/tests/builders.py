@@ -35,6 +35,10 @@ def list_signals():
     return [(signal.reason, round(signal.price, 4)) for signal in signals]
 
 
+def list_warnings(user):
+    return list(user.notifications.filter(kind="warning").values_list("title", flat=True))
+
+
 @dataclass
 class Market:
     """Does for one instrument what the feed and Celery beat do, on a frozen clock."""
@@ -87,3 +91,8 @@ def post_execution(trader, signal, **fields):
 def post_stop_loss(trader, position, idempotency_key=None):
     body = {"idempotency_key": idempotency_key or generate_key()}
     return trader.api_client.post(f"/deployment-positions/{position.id}/stop-loss", body, headers=trader.linked.headers)
+
+
+def post_position_exit(trader, position, **fields):
+    body = trader.build_body(**{"side": "sell", "quantity": position.quantity} | fields)
+    return trader.api_client.post(f"/deployment-positions/{position.id}/exit", body, headers=trader.linked.headers)

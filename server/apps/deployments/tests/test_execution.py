@@ -4,6 +4,7 @@ import pytest
 
 from apps.common.tests.concurrency import run_concurrently
 from apps.deployments.models import Position, Signal
+from apps.deployments.tasks import check_prices
 from apps.deployments.tests.builders import MONDAY, create_deployment, list_signals, post_execution, post_stop_loss
 from apps.orders.models import Order
 from apps.orders.tasks import schedule_reconciliation
@@ -34,6 +35,18 @@ def test_retry_with_the_same_key_returns_the_first_order(trader, raise_entry_ale
 
     assert responses[0].data["id"] == responses[1].data["id"]
     assert len(trader.broker_orders) == 1
+
+
+def test_execution_whose_response_times_out_opens_one_position(trader, raise_entry_alert):
+    signal = raise_entry_alert()
+    trader.linked.script(outcomes=["read_timeout"])
+    assert post_execution(trader, signal).data["is_outcome_unknown"]
+    assert post_execution(trader, signal).data["code"] == "signal_already_executed"
+
+    trader.linked.script(release_orders=True)
+    schedule_reconciliation()
+
+    assert (len(trader.broker_orders), Position.objects.get().quantity) == (1, 10)
 
 
 def test_key_of_another_order_is_refused(trader, raise_entry_alert):
@@ -133,6 +146,16 @@ def test_exit_alert_lasts_while_the_position_is_open(trader, market, open_live_p
     responses = [post_execution(trader, signal, quantity=6) for _ in range(3)]
 
     assert [response.data.get("filled_quantity") for response in responses] == [6, 4, None]
+
+
+def test_square_off_alert_can_be_executed_without_a_feed(trader, market, open_live_position):
+    open_live_position()
+    market.move_to(MONDAY, time(15, 5))
+    check_prices()
+
+    post_execution(trader, Signal.objects.get(kind="exit"))
+
+    assert trader.get_position_quantity() == 0
 
 
 def test_exit_leaves_the_users_own_shares(trader, market, open_live_position):

@@ -15,12 +15,15 @@ from apps.deployments.tests.builders import (
     post_execution,
 )
 from apps.market.calendars import get_calendar
-from apps.market.candles.writing import apply_split
-from apps.market.tests.builders import create_dynamic_contract, create_future, set_quote
+from apps.market.candles.writing import apply_split, store_candles
+from apps.market.events import daily_candles_stored
+from apps.market.tests.builders import build_daily_candles, create_dynamic_contract, create_future, set_quote
 from apps.orders.paper import exit_paper_position
 from apps.strategies.tests.builders import build_rules_data
 from engine.ist import to_timestamp
+from engine.markets import Exchange
 from engine.rules import parse_strategy_rules
+from engine.timeframes import Timeframe
 
 WEDNESDAY = date(2027, 1, 13)
 MCX_LAST_MINUTE = time(23, 54)
@@ -123,6 +126,38 @@ def test_prices_before_a_live_fill_do_not_hit_its_stop(trader, market, raise_ent
     assert list_signals()[1:] == []
 
 
+def test_live_stop_trails_the_high_since_the_fill_in_a_long_candle(trader, market):
+    create_deployment(trader.user, "live", timeframe="5m", trailing_stop_pct=2)
+    market.close_candles(500, 500, 500, 500, 500, 519)
+    market.move_to(MONDAY, time(10, 6, 30))
+    trader.set_price(500)
+    post_execution(trader, Signal.objects.get())
+
+    market.close_candles(500, 515, 510, 506)
+
+    assert Position.objects.get().stop_price == pytest.approx(515 * 0.98)
+
+
+def test_stop_that_trails_past_the_close_is_not_alerted_again(market, open_live_position):
+    open_live_position(trailing_stop_pct=1)
+    market.close_candle(500)
+    market.publish_tick(494)
+
+    market.close_candle(494, open=500, high=510)
+    market.publish_tick(494)
+
+    assert list_signals()[1:] == [("trailing_stop", 494)]
+
+
+def test_ignored_stop_is_alerted_again_after_a_new_high(market, open_live_position):
+    open_live_position(trailing_stop_pct=1)
+    market.close_candles(500, 494, 510)
+
+    market.publish_tick(504)
+
+    assert list_signals()[1:] == [("trailing_stop", 494), ("trailing_stop", 504)]
+
+
 def test_exit_condition_on_the_last_candle_fills_at_the_next_first_price(user, market):
     create_deployment(user, holding_mode="overnight", exit=build_close_group("<", 200))
     market.close_candle(200)
@@ -131,6 +166,22 @@ def test_exit_condition_on_the_last_candle_fills_at_the_next_first_price(user, m
     market.open_session(TUESDAY, 190)
 
     assert list_signals()[1:] == [("exit_condition", 190)]
+
+
+def test_daily_exit_condition_waits_for_an_official_candle_that_comes_after_the_open(user, market):
+    market.move_to(MONDAY, time(20))
+    store_candles(market.instrument, Timeframe.DAY_1, build_daily_candles(MONDAY, [200]))
+    create_deployment(user, timeframe="1D", holding_mode="overnight", exit=build_close_group("<", 200))
+    market.open_session(TUESDAY, 200)
+    market.close_session(199)
+    market.open_session(WEDNESDAY, 198)
+    market.close_candles(198, 197)
+
+    store_candles(market.instrument, Timeframe.DAY_1, build_daily_candles(TUESDAY, [199]))
+    for _ in range(2):
+        daily_candles_stored.send(None, exchange=Exchange.NSE, day=TUESDAY, instrument_ids=[market.instrument.id])
+
+    assert list_signals() == [("entry_condition", 200), ("exit_condition", 198)]
 
 
 def test_position_reopened_on_tuesday_stays_open_when_tasks_run_again(user, market):

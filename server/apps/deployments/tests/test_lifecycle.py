@@ -177,7 +177,8 @@ def test_objects_of_another_user_are_not_found(trader, other_user, market):
     path = f"/deployments/{deployment.id}"
     read_paths = [path, f"{path}/signals", f"{path}/trades", f"/signals/{signal.id}", f"/bots/{signal.bot_id}"]
     write_paths = [f"{path}/{action}" for action in ("pause", "resume", "stop")]
-    write_paths += [f"/signals/{signal.id}/execute", f"/deployment-positions/{position.id}/stop-loss"]
+    write_paths += [f"/deployment-positions/{position.id}/{action}" for action in ("stop-loss", "exit")]
+    write_paths.append(f"/signals/{signal.id}/execute")
 
     responses = [client.get(path) for path in read_paths] + [post_deployment(client, deployment.strategy)]
     responses += [client.post(path, trader.build_body(), headers=trader.linked.headers) for path in write_paths]

@@ -1,4 +1,5 @@
 from datetime import time
+from threading import Barrier
 from unittest.mock import Mock
 
 import pytest
@@ -166,6 +167,28 @@ def test_concurrent_workers_share_the_limit_on_open_positions(
 
     assert run_concurrently(run_bots, 4) == [None] * 4
     assert user.paper_positions.count() == 3
+
+
+def test_workers_that_claim_several_time_frames_do_not_deadlock(
+    transactional_db, user, other_user, market, lose_queued_tasks, monkeypatch
+):
+    market.move_to(MONDAY, time(10, 14))
+    # In the order of claiming, so that the two batches have their users in opposite orders.
+    for timeframe, owner in {"15m": user, "1m": other_user, "3m": other_user, "5m": user}.items():
+        create_deployment(owner, timeframe=timeframe)
+    market.close_candle(200)
+    barrier, run_cursors = Barrier(2, timeout=30), runner.run_cursors
+
+    def run_cursors_and_wait(*arguments):
+        run_cursors(*arguments)
+        if arguments[0][0].timeframe in ("15m", "3m"):
+            barrier.wait()
+
+    monkeypatch.setattr(runner, "BATCH_SIZE", 2)
+    monkeypatch.setattr(runner, "run_cursors", run_cursors_and_wait)
+
+    assert run_concurrently(run_bots, 2) == [None] * 2
+    assert Signal.objects.count() == 4
 
 
 def test_error_in_one_instrument_delays_only_that_instrument(user, time_machine, lose_queued_tasks, monkeypatch):

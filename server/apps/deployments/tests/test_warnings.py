@@ -6,15 +6,11 @@ from django.utils import timezone
 from apps.common.redis import get_redis_client
 from apps.deployments.models import Position
 from apps.deployments.tasks import run_housekeeping, schedule_position_syncs
-from apps.deployments.tests.builders import MONDAY, TUESDAY, create_deployment, post_stop_loss
+from apps.deployments.tests.builders import MONDAY, TUESDAY, create_deployment, list_warnings, post_stop_loss
 from apps.market.candles.writing import apply_split
 from apps.orders.models import Order
 from apps.orders.tasks import schedule_reconciliation
 from engine.ist import to_timestamp
-
-
-def list_warnings(user):
-    return list(user.notifications.filter(kind="warning").values_list("title", flat=True))
 
 
 @pytest.fixture
@@ -80,7 +76,7 @@ def test_cancelled_stop_order_under_an_open_position_is_reported(trader, open_li
 
     trader.post_cancellation(Order.objects.get(id=stop_id))
 
-    assert list_warnings(trader.user) == ["Your RELIANCE stop-loss order was cancelled"]
+    assert list_warnings(trader.user) == ["RELIANCE is unprotected: its stop-loss order was cancelled"]
 
 
 def test_stop_order_that_lapses_under_an_overnight_position_is_reported_once(trader, market, open_live_position):
@@ -88,7 +84,7 @@ def test_stop_order_that_lapses_under_an_overnight_position_is_reported_once(tra
 
     market.move_to(MONDAY, time(15, 30))
     run_housekeeping()
-    assert list_warnings(trader.user) == ["Your RELIANCE stop-loss order lapsed"]
+    assert list_warnings(trader.user) == ["RELIANCE is unprotected: its stop-loss order lapsed"]
 
     market.move_to(TUESDAY, time(0, 1))
     schedule_reconciliation()

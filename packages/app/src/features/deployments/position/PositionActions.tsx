@@ -3,14 +3,11 @@ import type { Position } from '../queries';
 
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { BROKER_NAMES, DEPLOYMENTS_KEY, useApi, useBrokerHeaders } from '../../../api';
-import { useBrokerErrorRedirect } from '../../../editors/trading/useBrokerErrorRedirect';
+import { BROKER_NAMES, DEPLOYMENTS_KEY } from '../../../api';
+import { useStopLossPlacement } from '../../../editors/deployments/useStopLossPlacement';
 import { usePaperExit } from '../../../editors/trading/usePaperExit';
-import { generateUniqueId } from '../../../services/uniqueId';
-import { Banner, Button, getErrorMessage } from '../../../ui';
-import { useDeploymentMutation } from '../queries';
+import { Banner, Button } from '../../../ui';
 
 interface PositionActionsProps {
   position: Position;
@@ -42,6 +39,7 @@ function LiveActions({ position, broker }: LiveActionsProps) {
       product: position.product,
       broker,
       isExit: true,
+      positionId: position.id,
     });
   }
 
@@ -54,35 +52,16 @@ function LiveActions({ position, broker }: LiveActionsProps) {
 }
 
 function StopLossButton({ position, broker }: LiveActionsProps) {
-  const api = useApi();
-  const getBrokerHeaders = useBrokerHeaders();
-  const redirectOnBrokerError = useBrokerErrorRedirect();
-  // The key changes only after a response, so a retry after a timeout places no second order.
-  const [idempotencyKey, setIdempotencyKey] = useState(generateUniqueId);
-  const {
-    data: order,
-    error,
-    isPending,
-    mutate,
-  } = useDeploymentMutation(async () => {
-    const placedOrder = await api.post('/deployment-positions/{position_id}/stop-loss', {
-      params: { path: { position_id: position.id }, header: await getBrokerHeaders(broker) },
-      body: { idempotency_key: idempotencyKey },
-    });
-    setIdempotencyKey(generateUniqueId());
-    return placedOrder;
-  });
-
+  const { placeStopLoss, isPending, failureMessage } = useStopLossPlacement(position.id, broker);
   return (
     <>
-      {error && <Banner tone="error" message={getErrorMessage(error)} />}
-      {order?.status === 'rejected' && <Banner tone="error" message={`Stop-loss rejected. ${order.status_message}`} />}
+      {failureMessage && <Banner tone="error" message={failureMessage} />}
       <Button
         icon={faShieldHalved}
         label={`Place stop-loss at ${BROKER_NAMES[broker]}`}
         isLoading={isPending}
         requiresConnection
-        onPress={() => mutate(undefined, { onError: (refusal) => redirectOnBrokerError(refusal, broker) })}
+        onPress={placeStopLoss}
       />
     </>
   );

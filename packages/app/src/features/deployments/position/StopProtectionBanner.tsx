@@ -6,6 +6,8 @@ import { useNavigation } from '@react-navigation/native';
 import { BROKER_NAMES } from '../../../api';
 import { Banner, formatPrice } from '../../../ui';
 
+const UNMONITORED_MESSAGE = 'The deployment is stopped, so this position gets no exit alerts.';
+
 interface StopProtectionBannerProps {
   position: Position;
 }
@@ -15,6 +17,7 @@ export function StopProtectionBanner({ position }: StopProtectionBannerProps) {
   const navigation = useNavigation();
   const { broker, stop_order: stopOrder, instrument } = position;
   if (!broker || position.closed_at) return null;
+  if (!stopOrder && !position.is_monitored) return <Banner message={UNMONITORED_MESSAGE} />;
   if (!stopOrder) {
     return <Banner message="Your stop-loss is only an alert. If you miss it, nothing closes this position." />;
   }
@@ -27,8 +30,9 @@ export function StopProtectionBanner({ position }: StopProtectionBannerProps) {
   const sentences = [
     `A stop-loss order at ${triggerPrice} is with ${BROKER_NAMES[broker]}.`,
     stopOrder.quantity - stopOrder.filled_quantity < position.open_quantity && 'It covers only part of this position.',
-    position.has_stop_trailed && 'It does not trail: the trailing stop is only an alert.',
+    position.is_monitored && position.has_stop_trailed && 'It does not trail: the trailing stop is only an alert.',
     position.product === 'overnight' && 'It lapses at today’s close.',
+    !position.is_monitored && UNMONITORED_MESSAGE,
   ];
   return <Banner tone="info" icon={faShieldHalved} message={sentences.filter(Boolean).join(' ')} action={action} />;
 }

@@ -4,6 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import {
+  buildDeployment,
   buildDeploymentPosition,
   buildErrorResponse,
   buildLinkedBroker,
@@ -17,6 +18,7 @@ import {
 } from '../../../../dev/testing';
 
 const EXECUTE_ROUTE = 'POST /signals/{signal_id}/execute';
+const EXIT_ROUTE = 'POST /deployment-positions/{position_id}/exit';
 const STOP_LOSS_ROUTE = 'POST /deployment-positions/{position_id}/stop-loss';
 const STOP_ORDER = buildOrder({ order_type: 'stop_loss', status: 'open', trigger_price: 495, filled_quantity: 0 });
 
@@ -98,7 +100,47 @@ test('a paper alert shows its simulated fill, and no broker action', async () =>
   expect(screen.queryByRole('button', { name: /Execute|Place stop-loss/ })).toBeNull();
 });
 
+test('Exit now exits the deployment’s own position', async () => {
+  const { transport, navigation } = await openAlert(buildFilledEntry());
+  transport.respond(EXIT_ROUTE, buildOrder());
+  transport.respond('GET /orders/{order_id}', buildOrder());
+
+  await pressButton('Exit now');
+  await pressButton('Sell 10 shares');
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('OrderDetail'));
+  expect(transport.getRequests(EXIT_ROUTE)).toHaveLength(1);
+});
+
+test('a position of a stopped deployment promises no stop alert', async () => {
+  await openAlert(buildFilledEntry({ is_monitored: false }));
+
+  expect(screen.getByText(/this position gets no exit alerts/)).toBeVisible();
+  expect(screen.queryByText(/only an alert/)).toBeNull();
+});
+
 describe('stop-loss at the broker', () => {
+  test('a rejected exit says that the position is unprotected, and one tap places the stop again', async () => {
+    const { transport } = await openAlert(buildFilledEntry({ stop_order: STOP_ORDER }));
+    const setStopOrder = (stopOrder: Schemas['Order'] | null) => {
+      const deployment = buildDeployment({ open_positions: [buildDeploymentPosition({ stop_order: stopOrder })] });
+      transport.respond('GET /deployments', { results: [deployment], next_cursor: null });
+    };
+    setStopOrder(null);
+    transport.respond(EXIT_ROUTE, buildOrder({ status: 'rejected' }));
+    transport.respond(STOP_LOSS_ROUTE, () => {
+      setStopOrder(STOP_ORDER);
+      return STOP_ORDER;
+    });
+    await pressButton('Exit now');
+    await pressButton('Sell 10 shares');
+    await screen.findByText(/Your position of 10 shares is unprotected/);
+
+    await pressButton('Place stop-loss');
+
+    expect(await screen.findByText('Your stop-loss order was sent to Zerodha.')).toBeVisible();
+  });
+
   test('one tap replaces the warning that the stop is only an alert', async () => {
     const { transport } = await openAlert(buildFilledEntry());
     expect(screen.getByText(/Your stop-loss is only an alert/)).toBeVisible();

@@ -24,6 +24,7 @@ export function ExecuteAction({ detail: { signal, position } }: ExecuteActionPro
       quantity: position?.open_quantity ?? signal.quantity,
       broker: position?.broker ?? undefined,
       isExit: signal.kind === 'exit',
+      positionId: position?.id,
     });
   }
 

@@ -9,6 +9,7 @@ import {
   buildLinkedBroker,
   buildOrder,
   buildOrderPreview,
+  buildQuote,
   createFakeServices,
   enterText,
   pressButton,
@@ -196,6 +197,16 @@ test('an exit keeps the side and product of its position', async () => {
 
   await waitForRoute('OrderDetail');
   expect(getDrafts()).toMatchObject([{ side: 'sell', quantity: 8, product: 'overnight', is_exit: true }]);
+});
+
+test('an exit can be sent on a delayed price, with a warning', async () => {
+  await openOrderEntry({
+    params: { side: 'sell', quantity: 8, isExit: true },
+    preview: { quote: buildQuote({ state: 'stale' }) },
+  });
+
+  expect(screen.getByText(/The price shown is delayed/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Sell 8 shares' })).toBeEnabled();
 });
 
 test('previews with the saved position sizing', async () => {

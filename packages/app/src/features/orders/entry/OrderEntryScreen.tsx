@@ -14,9 +14,15 @@ export function OrderEntryScreen({ route: { params } }: ScreenProps<'OrderEntry'
 
   const sendOrder: OrderSender = async (draft) => {
     const header = await getBrokerHeaders(draft.broker);
-    if (!params.signalId) return api.post('/orders', { body: draft, params: { header } });
-    const path = { signal_id: params.signalId };
-    return api.post('/signals/{signal_id}/execute', { body: draft, params: { header, path } });
+    if (params.signalId) {
+      const path = { signal_id: params.signalId };
+      return api.post('/signals/{signal_id}/execute', { body: draft, params: { header, path } });
+    }
+    if (params.positionId) {
+      const path = { position_id: params.positionId };
+      return api.post('/deployment-positions/{position_id}/exit', { body: draft, params: { header, path } });
+    }
+    return api.post('/orders', { body: draft, params: { header } });
   };
 
   if (linkedBrokers.length === 0) {

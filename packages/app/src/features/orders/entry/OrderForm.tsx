@@ -16,8 +16,9 @@ import { buildOrderTerms, buildPreviewInput } from './orderValues';
 import { PriceTicker } from './PriceTicker';
 import { SizingRow } from './SizingRow';
 import { SizingSheet } from './SizingSheet';
+import { UnprotectedPositions } from './UnprotectedPositions';
 import { useOrderForm } from './useOrderForm';
-import { isOutcomeUnknown, useOrderSubmission } from './useOrderSubmission';
+import { hasExitFailed, isOutcomeUnknown, useOrderSubmission } from './useOrderSubmission';
 import { toSizingRequest, useSizingPreference } from './useSizingPreference';
 
 const UNRESOLVED_ORDER_CONFIRMATION = {
@@ -89,6 +90,9 @@ export function OrderForm({ params, linkedBrokers, sendOrder }: OrderFormProps) 
             onEditSizing={editSizing}
             onOpenOrderBook={openOrderBook}
           />
+          {params.isExit && hasExitFailed(submission) && (
+            <UnprotectedPositions params={params} broker={values.broker} />
+          )}
           {preview.data && <OrderEstimate preview={preview.data} broker={values.broker} />}
           <Button
             variant={values.side}

@@ -5,7 +5,7 @@ import type { OrderSubmission } from './useOrderSubmission';
 import { hasErrorCode, isBrokerLinkError } from '../../../api';
 import { useIsOnline } from '../../../state/connection';
 import { Banner, getErrorMessage } from '../../../ui';
-import { isOutcomeUnknown } from './useOrderSubmission';
+import { isOutcomeUnknown, WORKING_ORDER_CODES } from './useOrderSubmission';
 
 interface OrderNoticeProps {
   submission: OrderSubmission;
@@ -28,16 +28,7 @@ export function OrderNotice({ submission, preview, onEditSizing, onOpenOrderBook
       />
     );
   }
-  if (
-    hasErrorCode(
-      error,
-      'order_already_submitted',
-      'order_unconfirmed',
-      'signal_already_executed',
-      'exit_in_progress',
-      'stop_loss_open',
-    )
-  ) {
+  if (hasErrorCode(error, ...WORKING_ORDER_CODES)) {
     return <Banner message={error.message} action={orderBookAction} />;
   }
   if (!isOnline) return null;
@@ -63,6 +54,8 @@ export function OrderNotice({ submission, preview, onEditSizing, onOpenOrderBook
   if (isBrokerLinkError(error) || hasErrorCode(error, 'holdings_authorisation_required')) {
     return <Banner tone="info" message="This order has not been placed yet. Check it and submit it again." />;
   }
-  if (!error || hasErrorCode(error, 'validation_error')) return null;
-  return <Banner tone="error" message={getErrorMessage(error)} />;
+  if (error && !hasErrorCode(error, 'validation_error'))
+    return <Banner tone="error" message={getErrorMessage(error)} />;
+  if (preview.data?.quote?.state !== 'stale') return null;
+  return <Banner message="The price shown is delayed. Your broker fills this exit at the current price." />;
 }

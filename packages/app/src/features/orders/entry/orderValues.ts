@@ -13,6 +13,8 @@ export interface OrderEntryParams
   isExit?: boolean;
   /** The alert that this order executes. Fixes the side and product, and returns to the alert after the order. */
   signalId?: string;
+  /** The deployment's position that an exit is limited to. */
+  positionId?: string;
 }
 
 export interface OrderValues extends Pick<OrderDraft, 'side' | 'quantity' | 'order_type' | 'product' | 'broker'> {
