@@ -50,6 +50,10 @@ def extend_plan(user_id: UUID, duration: timedelta) -> None:
     users.filter(plan=Plan.PAID, paid_until__isnull=False).update(paid_until=Greatest("paid_until", now) + duration)
 
 
+def shorten_trial(user_id: UUID, duration: timedelta) -> None:
+    User.objects.filter(id=user_id).update(trial_ends_at=F("trial_ends_at") - duration)
+
+
 def require_active_plan(user: User) -> None:
     if get_plan(user) == Plan.EXPIRED:
         raise PlanExpiredError

@@ -16,6 +16,8 @@ class Referral(BaseModel):
     referrer = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="sent_referrals")
     referee = models.OneToOneField(User, null=True, on_delete=models.SET_NULL, related_name="+")
     status = models.CharField(choices=ReferralStatus, default=ReferralStatus.PENDING)
+    # The `BrokerIdentityUse.identity_hash` that earned the reward. Empty while the referral is pending.
+    identity_hash = models.CharField(max_length=64, blank=True, editable=False)
 
     class Meta:
         constraints = [models.CheckConstraint(condition=~Q(referrer=F("referee")), name="referral_has_two_users")]

@@ -8,7 +8,7 @@ from django.db.models import Q
 from django.utils.crypto import salted_hmac
 
 from apps.accounts.models import User
-from apps.plans.services import extend_plan
+from apps.plans.services import extend_plan, shorten_trial
 from apps.referrals.errors import ReferralUnavailableError, SelfReferralError, UnknownReferralCodeError
 from apps.referrals.models import BrokerIdentityUse, Referral, ReferralStatus
 from apps.referrals.selectors import can_enter_code, select_shared_identity_uses
@@ -30,8 +30,8 @@ def enter_referral_code(user: User, code: str) -> None:
 
     Referral.objects.create(referrer=referrer, referee=user)
     User.objects.filter(id=user.id).update(referred_by=referrer)
-    if user.broker_identity_uses.exists():
-        _reward_pending_referral(user)
+    if identity_use := user.broker_identity_uses.first():
+        _reward_pending_referral(user, identity_use.identity_hash)
 
 
 def record_broker_identity(user: User, *, broker: str, broker_user_id: str) -> None:
@@ -40,22 +40,35 @@ def record_broker_identity(user: User, *, broker: str, broker_user_id: str) -> N
     BrokerIdentityUse.objects.get_or_create(identity_hash=identity_hash, user=user)
     if select_shared_identity_uses(user).exists():
         _reject_pending_referral(user)
+        _revoke_self_referral(user, identity_hash)
     else:
-        _reward_pending_referral(user)
+        _reward_pending_referral(user, identity_hash)
 
 
-def _reward_pending_referral(referee: User) -> None:
+def _reward_pending_referral(referee: User, identity_hash: str) -> None:
     if referral := _lock_pending_referral(referee):
-        referral.status = ReferralStatus.REWARDED
-        referral.save(update_fields=["status"])
+        referral.status, referral.identity_hash = ReferralStatus.REWARDED, identity_hash
+        referral.save(update_fields=["status", "identity_hash"])
         if referral.referrer_id is not None:
             extend_plan(referral.referrer_id, timedelta(days=settings.REFERRAL_REWARD_DAY_COUNT))
 
 
 def _reject_pending_referral(referee: User) -> None:
     if referral := _lock_pending_referral(referee):
-        referral.delete()
-        User.objects.filter(id=referee.id).update(referred_by=None)
+        _delete_referral(referral)
+
+
+def _revoke_self_referral(referrer: User, identity_hash: str) -> None:
+    """Undo a reward that `referrer` earned through a second account with an identity that it has now linked itself."""
+    if referral := referrer.sent_referrals.select_for_update().filter(identity_hash=identity_hash).first():
+        _delete_referral(referral)
+        shorten_trial(referrer.id, timedelta(days=settings.REFERRAL_REWARD_DAY_COUNT))
+
+
+def _delete_referral(referral: Referral) -> None:
+    if referral.referee_id is not None:
+        User.objects.filter(id=referral.referee_id).update(referred_by=None)
+    referral.delete()
 
 
 def _lock_pending_referral(referee: User) -> Referral | None:

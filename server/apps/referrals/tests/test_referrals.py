@@ -122,6 +122,20 @@ def test_linking_the_referrers_identity_rejects_the_referral_permanently(referre
     assert get_remaining_day_count(referrer) == 7
 
 
+@pytest.mark.parametrize("is_referee_deleted", [False, True])
+def test_the_reward_is_revoked_when_the_referrer_links_the_referees_identity(referrer, is_referee_deleted):
+    complete_referral(referrer, "CD5678")
+    referee = complete_referral(referrer, "AB1234")
+    if is_referee_deleted:
+        referee.delete()
+
+    link_identity(referrer, "AB1234")
+    link_identity(referrer, "AB1234")
+
+    assert get_counts(referrer) == {"pending": 0, "rewarded": 1}
+    assert get_remaining_day_count(referrer) == 14
+
+
 def test_a_recreated_account_earns_no_second_reward_for_its_identity(referrer):
     complete_referral(referrer).delete()
 
