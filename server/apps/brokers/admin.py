@@ -1,12 +1,12 @@
 from django.contrib import admin
-from django.http import HttpRequest
 
 from apps.brokers.models import BrokerLink
+from apps.common.admin import ReadOnlyAdmin
 
 
 @admin.register(BrokerLink)
-class BrokerLinkAdmin(admin.ModelAdmin):
-    """Read-only, because editing a link would give one person's sign-in to another."""
+class BrokerLinkAdmin(ReadOnlyAdmin):
+    """Editing a link would give one person's sign-in to another, and deleting one would skip `unlink_broker`."""
 
     list_display = ["user", "broker", "broker_user_id", "status", "linked_at"]
     list_filter = ["broker"]
@@ -20,6 +20,3 @@ class BrokerLinkAdmin(admin.ModelAdmin):
         "linked_at",
         "token_expires_at",
     ]
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False

@@ -1,3 +1,4 @@
+from django.contrib.admin.models import LogEntry
 from django.db import transaction
 from django.db.models import QuerySet
 
@@ -18,6 +19,8 @@ def select_blocking_orders(user: User) -> QuerySet[Order]:
 def delete_account(user: User) -> None:
     """Delete `user` with every row and stored file that it owns, and revoke its app and broker sessions."""
     with transaction.atomic():
+        # A scan in progress holds its scanner's lock, and would add a run that the cascade below does not see.
+        list(user.scanners.select_for_update())
         # Placing an order takes the same lock, so none can be stored between the check and the deletion.
         user = lock_user(user)
         if select_blocking_orders(user).exists():
@@ -26,6 +29,8 @@ def delete_account(user: User) -> None:
         for session in user.device_sessions.all():
             revoke_session(session)
         EmailCode.objects.filter(email=user.email).delete()
+        # The admin's log names a user by email address.
+        LogEntry.objects.filter(object_id=str(user.id)).update(object_repr="Deleted account")
         user.delete()
     for link in links:
         end_broker_session(link)

@@ -2,17 +2,21 @@ from datetime import date
 
 import pytest
 from django.contrib import admin
+from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import Group
 from django.urls import reverse
 
 from apps.accounts.models import User
 from apps.accounts.tests.builders import create_user
+from apps.brokers.models import BrokerLink
 from apps.deployments.models import Signal
 from apps.market.models import MarketIndex
 from apps.market.tests.builders import create_calendar_day
 from apps.orders.models import Order
 from apps.plans.services import get_plan
 from apps.referrals.services import enter_referral_code
+
+PAID_PLAN_FORM = {"plan": "paid", "trial_ends_at_0": "2020-01-01", "trial_ends_at_1": "00:00", "is_active": "on"}
 
 
 def get_admin_url(model, view_name, *arguments):
@@ -56,16 +60,14 @@ def test_every_page_opens_and_shows_no_token(operator_client, account, page_urls
     assert [url for url, response in responses.items() if any(token in response.text for token in tokens)] == []
 
 
-@pytest.mark.parametrize("model", [Order, Signal])
+@pytest.mark.parametrize("model", [BrokerLink, Order, Signal])
 @pytest.mark.parametrize("view_name", ["change", "delete"])
-def test_orders_and_signals_are_read_only(operator_client, model, view_name):
+def test_broker_links_orders_and_signals_are_read_only(operator_client, model, view_name):
     assert operator_client.post(get_admin_url(model, view_name, model.objects.first().pk)).status_code == 403
 
 
 def test_an_operator_sets_a_plan(operator_client, user):
-    form = {"plan": "paid", "trial_ends_at_0": "2020-01-01", "trial_ends_at_1": "00:00", "is_active": "on"}
-
-    operator_client.post(get_admin_url(User, "change", user.id), form)
+    operator_client.post(get_admin_url(User, "change", user.id), PAID_PLAN_FORM)
 
     user.refresh_from_db()
     assert get_plan(user) == "paid"
@@ -78,3 +80,11 @@ def test_an_operator_deletes_only_an_account_without_open_orders(operator_client
     operator_client.post(get_admin_url(User, "delete", user.id), {"post": "yes"})
 
     assert User.objects.filter(id=user.id).exists() == is_user_kept
+
+
+def test_admin_log_keeps_no_address_of_a_deleted_account(operator_client, other_user):
+    operator_client.post(get_admin_url(User, "change", other_user.id), PAID_PLAN_FORM)
+
+    operator_client.post(get_admin_url(User, "delete", other_user.id), {"post": "yes"})
+
+    assert [entry.object_repr for entry in LogEntry.objects.all()] == ["Deleted account"] * 2
