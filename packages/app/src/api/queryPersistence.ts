@@ -11,9 +11,13 @@ import { userIdAtom } from '../state/session';
 
 // A query's kind is the first element of its key. One limit for all kinds would let charts evict the portfolio.
 export const MAX_QUERY_COUNT_PER_KIND = 25;
+// Android cannot read a stored item of more than 2 MB, and a chart grows with each page of history.
+const MAX_SERIALIZED_LENGTH = 1_500_000;
 
 /** Query options that keep the query's data on the phone, so that it can be shown offline after a cold start. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity };
+
+type SavedQuery = PersistedClient['clientState']['queries'][number];
 
 interface PersistenceOptions {
   queryClient: QueryClient;
@@ -56,19 +60,37 @@ function getPersisterOptions({ queryClient, storage, store }: PersistenceOptions
   return { queryClient, persister, buster: `${appVersion}:${userId}` };
 }
 
-/** Keeps the most recently updated queries of each kind, without the errors of failed refetches. */
 function serializeClient(client: PersistedClient): string {
+  const serializeQueries = (queries: SavedQuery[]) =>
+    JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+  const newestQueries = keepNewestOfEachKind(client.clientState.queries).map(removeRefetchError);
+  const json = serializeQueries(newestQueries);
+  return json.length <= MAX_SERIALIZED_LENGTH ? json : serializeQueries(dropLargestQueries(newestQueries));
+}
+
+function keepNewestOfEachKind(queries: SavedQuery[]): SavedQuery[] {
   const countByKind = new Map<unknown, number>();
-  const queries = [...client.clientState.queries]
+  return [...queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .filter(({ queryKey: [kind] }) => {
       const count = (countByKind.get(kind) ?? 0) + 1;
       countByKind.set(kind, count);
       return count <= MAX_QUERY_COUNT_PER_KIND;
+    });
+}
+
+function dropLargestQueries(queries: SavedQuery[]): SavedQuery[] {
+  let totalLength = 0;
+  return queries
+    .map((query) => ({ query, length: JSON.stringify(query).length }))
+    .sort((first, second) => first.length - second.length)
+    .filter(({ length }) => {
+      totalLength += length;
+      return totalLength <= MAX_SERIALIZED_LENGTH;
     })
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    }));
-  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+    .map(({ query }) => query);
+}
+
+function removeRefetchError(query: SavedQuery): SavedQuery {
+  return { ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } };
 }
