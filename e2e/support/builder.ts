@@ -3,7 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { pressButton } from './app';
 
 /** One side of a condition, in the labels that the app shows. */
-export interface OperandInput {
+interface OperandInput {
   name: string;
   params?: Record<string, number>;
   line?: string;

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Button, FONT_SIZE, Sheet, SPACING } from '../../src/ui';
 
 export function BrowserDateTimePicker(props: DateTimePickerProps) {
-  const { mode, title, initialValue, minValue, maxValue, onConfirm, onCancel } = props;
+  const { mode, title, initialValue, maxValue, onConfirm, onCancel } = props;
   const [validValue, setValidValue] = useState(initialValue);
   return (
     <Sheet
@@ -19,7 +19,6 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
         type={mode}
         aria-label={`${title} picker`}
         defaultValue={initialValue}
-        min={minValue}
         max={maxValue}
         onChange={({ target }) => setValidValue(target.validity.valid ? target.value : '')}
         style={{ padding: SPACING.md, font: `${FONT_SIZE.title}px system-ui` }}

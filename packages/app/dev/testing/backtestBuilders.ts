@@ -1,12 +1,12 @@
 import type { Schemas } from '../../src/api';
 
-import { buildStrategy } from './strategies';
+import { buildStrategy } from './strategyBuilders';
 
 const FIRST_CANDLE_TIME = '2024-01-15T09:15:00+05:30';
 const SPLIT_TIME = '2024-04-20T12:00:00+05:30';
 const LAST_CANDLE_TIME = '2024-05-31T15:25:00+05:30';
 
-export function buildBacktestSummary(fields: Partial<Schemas['BacktestSummary']> = {}): Schemas['BacktestSummary'] {
+export function buildBacktestSummary(overrides: Partial<Schemas['BacktestSummary']> = {}): Schemas['BacktestSummary'] {
   return {
     pnl: 1000,
     gross_pnl: 1300,
@@ -31,7 +31,7 @@ export function buildBacktestSummary(fields: Partial<Schemas['BacktestSummary']>
     warm_up_day_count: 0,
     first_candle_time: FIRST_CANDLE_TIME,
     last_candle_time: LAST_CANDLE_TIME,
-    ...fields,
+    ...overrides,
   };
 }
 
@@ -55,11 +55,21 @@ export function buildBacktestBreakdown(): Schemas['BacktestBreakdown'] {
   };
 }
 
-export function buildBacktestRow(symbol: string, fields: Partial<Schemas['BacktestRow']> = {}): Schemas['BacktestRow'] {
-  return { id: `row-${symbol}`, symbol, status: 'done', skip_message: '', summary: buildBacktestSummary(), ...fields };
+export function buildBacktestRow(
+  symbol: string,
+  overrides: Partial<Schemas['BacktestRow']> = {},
+): Schemas['BacktestRow'] {
+  return {
+    id: `row-${symbol}`,
+    symbol,
+    status: 'done',
+    skip_message: '',
+    summary: buildBacktestSummary(),
+    ...overrides,
+  };
 }
 
-export function buildBacktest(fields: Partial<Schemas['BacktestDetail']> = {}): Schemas['BacktestDetail'] {
+export function buildBacktest(overrides: Partial<Schemas['BacktestDetail']> = {}): Schemas['BacktestDetail'] {
   const strategy = buildStrategy();
   return {
     id: 'backtest-1',
@@ -85,6 +95,6 @@ export function buildBacktest(fields: Partial<Schemas['BacktestDetail']> = {}): 
       { timestamp: 1_717_093_800, value: 1000, drawdown_pct: 0 },
     ],
     results: [buildBacktestRow('RELIANCE')],
-    ...fields,
+    ...overrides,
   };
 }

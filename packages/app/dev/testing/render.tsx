@@ -10,7 +10,7 @@ import { SESSION_KEY } from '../../src/api/auth';
 import { AppProviders } from '../../src/App';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
 import { createFakeServices } from '../fakes/fakeServices';
-import { buildSession } from './builders';
+import { buildSession } from './sessionBuilders';
 
 const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 360, height: 640 },

@@ -1,6 +1,6 @@
 import { createRuntime } from '../../src/api/runtime';
 import { createFakeServices } from '../fakes/fakeServices';
-import { buildSession } from './builders';
+import { buildSession } from './sessionBuilders';
 
 /** Returns a signed-in runtime on fake services, for tests that render nothing. */
 export async function createSignedInRuntime(services = createFakeServices(), session = buildSession()) {

@@ -12,7 +12,7 @@ const DEFINITION: Pick<Schemas['Scanner'], 'universe_name' | 'conditions' | 'des
   timeframe: '15m',
 };
 
-export function buildScanMatch(fields: Partial<Schemas['ScanMatch']> = {}): Schemas['ScanMatch'] {
+export function buildScanMatch(overrides: Partial<Schemas['ScanMatch']> = {}): Schemas['ScanMatch'] {
   return {
     symbol: 'M&M',
     name: 'A listed company',
@@ -23,12 +23,12 @@ export function buildScanMatch(fields: Partial<Schemas['ScanMatch']> = {}): Sche
     closes: [2900, 2950],
     values: [72.4],
     is_new: false,
-    ...fields,
+    ...overrides,
   };
 }
 
-export function buildScanRun(fields: Partial<Schemas['ScanRun']> = {}): Schemas['ScanRun'] {
-  const { matches = [buildScanMatch()] } = fields;
+export function buildScanRun(overrides: Partial<Schemas['ScanRun']> = {}): Schemas['ScanRun'] {
+  const { matches = [buildScanMatch()] } = overrides;
   return {
     ...DEFINITION,
     id: 'run-1',
@@ -44,11 +44,11 @@ export function buildScanRun(fields: Partial<Schemas['ScanRun']> = {}): Schemas[
     operands: [{ name: 'RSI(14)', is_pattern: false }],
     matches,
     skipped: [],
-    ...fields,
+    ...overrides,
   };
 }
 
-export function buildScanner(fields: Partial<Schemas['Scanner']> = {}): Schemas['Scanner'] {
+export function buildScanner(overrides: Partial<Schemas['Scanner']> = {}): Schemas['Scanner'] {
   return {
     ...DEFINITION,
     id: 'scanner-1',
@@ -59,6 +59,6 @@ export function buildScanner(fields: Partial<Schemas['Scanner']> = {}): Schemas[
     notifies_only_new: false,
     next_run_at: null,
     last_run: null,
-    ...fields,
+    ...overrides,
   };
 }

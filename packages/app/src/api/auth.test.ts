@@ -1,6 +1,6 @@
 import { buildErrorResponse } from '../../dev/fakes/fakeTransport';
-import { buildSession } from '../../dev/testing/builders';
 import { createSignedInRuntime } from '../../dev/testing/runtime';
+import { buildSession } from '../../dev/testing/sessionBuilders';
 import { sessionAtom } from '../state/session';
 import { SESSION_KEY } from './auth';
 

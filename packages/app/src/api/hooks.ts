@@ -3,7 +3,6 @@ import type { Auth } from './auth';
 import type { ApiClient } from './client';
 import type { QuoteSubscriptions } from './quoteSubscriptions';
 import type { Runtime } from './runtime';
-import type { Socket } from './socket';
 import type { ServerMessage, ServerMessageOfType } from './types';
 
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
@@ -28,10 +27,6 @@ export function usePlanService(): PlanService {
   return useRuntime().planService;
 }
 
-export function useSocket(): Pick<Socket, 'send' | 'subscribe'> {
-  return useRuntime().socket;
-}
-
 export function useQuoteSubscriptions(): QuoteSubscriptions {
   return useRuntime().quoteSubscriptions;
 }
@@ -41,7 +36,7 @@ export function useServerMessage<Type extends ServerMessage['type']>(
   type: Type,
   handler: (message: ServerMessageOfType<Type>) => void,
 ): void {
-  const socket = useSocket();
+  const { socket } = useRuntime();
   const handleMessage = useEffectEvent(handler);
   useEffect(() => socket.subscribe(type, (message) => handleMessage(message)), [socket, type]);
 }

@@ -1,10 +1,8 @@
-export type { ApiErrorCode } from './ApiError';
 export type { Broker } from './brokers';
 export type { ApiClient } from './client';
-export type { Quote } from './quoteSubscriptions';
-export type { Schemas, ServerMessageOfType } from './types';
+export type { Schemas } from './types';
 
-export { ApiError, hasErrorCode } from './ApiError';
+export { hasErrorCode } from './ApiError';
 export {
   BROKER_NAMES,
   getBrokersQueryOptions,
@@ -14,7 +12,7 @@ export {
   useBrokers,
 } from './brokers';
 export { DEPLOYMENTS_KEY, useDeploymentQueryOptions, useDeployments, useDeploymentSummary } from './deployments';
-export { useApi, useAuth, useServerMessage, useSocket } from './hooks';
+export { useApi, useAuth, useServerMessage } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { usePlan } from './plan';
 export { useBackgroundConnection, useRequestPushPermission } from './pushHooks';

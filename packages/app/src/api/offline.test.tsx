@@ -63,10 +63,15 @@ async function restartApp(services: FakeServices) {
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2024-03-04T10:30:00+05:30') }));
 
-test('losing the network shows the banner and disables actions that need it', async () => {
+test('losing the network shows the banner', async () => {
   await renderAndDisconnect();
 
   expect(screen.getByText(/You are offline/)).toBeVisible();
+});
+
+test('losing the network disables the actions that need it', async () => {
+  await renderAndDisconnect();
+
   expect(screen.getByRole('button', { name: 'Deploy' })).toBeDisabled();
 });
 

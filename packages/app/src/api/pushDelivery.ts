@@ -1,13 +1,9 @@
 import type { PushMessage } from '../services/PushService';
 import type { Services, Unsubscribe } from '../services/Services';
-import type { Store } from '../state/Store';
 import type { Socket } from './socket';
 import type { Schemas } from './types';
 
 import { AppState } from 'react-native';
-
-import { alertSourcesAtom, isExpectingAlertsAtom, pushPermissionAtom } from '../state/push';
-import { sessionAtom } from '../state/session';
 
 const MAX_SEPARATE_MESSAGE_COUNT = 3;
 
@@ -42,29 +38,6 @@ export function startPushDelivery({ push, crashReporter }: Services, socket: Soc
   return socket.subscribe('notifications', ({ notifications }) => {
     handleNotifications(notifications).catch(crashReporter.reportError);
   });
-}
-
-/** Runs the background connection while alerts are expected and can be displayed, and cleans up at sign-out. */
-export function watchPushState({ push, crashReporter }: Services, store: Store): Unsubscribe[] {
-  function updateBackgroundConnection() {
-    const permission = store.get(pushPermissionAtom);
-    if (permission === null || !store.get(sessionAtom)) return;
-    const isEnabled = permission === 'granted' && store.get(isExpectingAlertsAtom);
-    push.setBackgroundEnabled(isEnabled).catch(crashReporter.reportError);
-  }
-
-  function cleanUpAfterSignOut() {
-    if (store.get(sessionAtom)) return;
-    Promise.all([push.setBackgroundEnabled(false), push.dismissMessages()]).catch(crashReporter.reportError);
-  }
-
-  const appStateSubscription = AppState.addEventListener('change', updateBackgroundConnection);
-  return [
-    () => appStateSubscription.remove(),
-    store.sub(alertSourcesAtom, updateBackgroundConnection),
-    store.sub(pushPermissionAtom, updateBackgroundConnection),
-    store.sub(sessionAtom, cleanUpAfterSignOut),
-  ];
 }
 
 /** Merges a burst into one group, except for live exits, each of which needs the user to act. */

@@ -12,9 +12,10 @@ import { AppState } from 'react-native';
 
 import { hasNetworkAtom, isOnlineAtom } from '../state/connection';
 import { createAuth } from './auth';
+import { manageBackgroundConnection } from './backgroundConnection';
 import { createApiClient } from './client';
 import { createRequestSender } from './http';
-import { startPushDelivery, watchPushState } from './pushDelivery';
+import { startPushDelivery } from './pushDelivery';
 import { restoreQueries, startPersistingQueries } from './queryPersistence';
 import { createQuoteSubscriptions } from './quoteSubscriptions';
 import { createSocket } from './socket';
@@ -91,7 +92,7 @@ export function startUserSession({ services, store, queryClient, socket }: Runti
   return combineUnsubscribes([
     socket.stop,
     startPushDelivery(services, socket),
-    ...watchPushState(services, store),
+    ...manageBackgroundConnection(services, store),
     startPersistingQueries({ queryClient, storage: services.storage, store }),
     // Messages sent while the socket was down are lost.
     socket.subscribe('authenticated', () => {

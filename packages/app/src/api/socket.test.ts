@@ -3,8 +3,8 @@ import type { AppStateStatus } from 'react-native';
 import { QueryObserver } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { buildSession } from '../../dev/testing/builders';
 import { createSignedInRuntime } from '../../dev/testing/runtime';
+import { buildSession } from '../../dev/testing/sessionBuilders';
 import { isOnlineAtom, isServerReachableAtom, isSocketConnectedAtom } from '../state/connection';
 import { startUserSession, watchConnection } from './runtime';
 import { CLOSE_CODE_NOT_AUTHENTICATED, HEARTBEAT_INTERVAL_MS, MIN_RECONNECT_DELAY_MS } from './socket';

@@ -3,6 +3,7 @@ import type { SocketConnection, Transport } from '../services/Transport';
 import type { Store } from '../state/Store';
 import type { ClientMessage, ServerMessage, ServerMessageOfType } from './types';
 
+import { createEmitter } from '../services/emitter';
 import { isServerReachableAtom, isSocketConnectedAtom } from '../state/connection';
 import { sessionAtom } from '../state/session';
 
@@ -17,8 +18,8 @@ export interface Socket {
   stop(): void;
   /** Skips the rest of the reconnection delay, if one is running. */
   reconnectNow(): void;
-  /** Returns false, and drops the message, if the socket is not connected. */
-  send(message: ClientMessage): boolean;
+  /** Drops the message if the socket is not connected. */
+  send(message: ClientMessage): void;
   subscribe<Type extends ServerMessage['type']>(
     type: Type,
     handler: (message: ServerMessageOfType<Type>) => void,
@@ -34,7 +35,7 @@ interface SocketOptions {
 }
 
 export function createSocket({ transport, store, refreshSession, onFailure }: SocketOptions): Socket {
-  const listeners = new Set<(message: ServerMessage) => void>();
+  const messages = createEmitter<ServerMessage>();
   let connection: SocketConnection | null = null;
   let isStarted = false;
   let isAwaitingReply = false;
@@ -84,7 +85,7 @@ export function createSocket({ transport, store, refreshSession, onFailure }: So
       store.set(isSocketConnectedAtom, true);
       store.set(isServerReachableAtom, true);
     }
-    listeners.forEach((listener) => listener(message));
+    messages.emit(message);
   }
 
   function handleFailure(closeCode?: number) {
@@ -112,16 +113,12 @@ export function createSocket({ transport, store, refreshSession, onFailure }: So
     },
     reconnectNow: connect,
     send(message) {
-      if (!store.get(isSocketConnectedAtom)) return false;
-      writeMessage(message);
-      return true;
+      if (store.get(isSocketConnectedAtom)) writeMessage(message);
     },
     subscribe(type, handler) {
-      const listener = (message: ServerMessage) => {
+      return messages.subscribe((message) => {
         if (message.type === type) handler(message as ServerMessageOfType<typeof type>);
-      };
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+      });
     },
   };
 }

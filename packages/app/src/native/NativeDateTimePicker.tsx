@@ -47,12 +47,11 @@ function DialogPicker(props: DateTimePickerProps) {
 }
 
 // Values are parsed and formatted in the phone's zone, so the picker shows the same date or time in every zone.
-function getPickerOptions({ mode, minValue, maxValue }: DateTimePickerProps, value: string) {
+function getPickerOptions({ mode, maxValue }: DateTimePickerProps, value: string) {
   const parseValue = (text: string) => dayjs(mode === 'date' ? text : `2000-01-01 ${text}`).toDate();
   return {
     mode,
     value: parseValue(value),
-    minimumDate: minValue ? parseValue(minValue) : undefined,
     maximumDate: maxValue ? parseValue(maxValue) : undefined,
   };
 }

@@ -19,17 +19,15 @@ export function HomeScreen() {
   useOpenPendingLink();
   return (
     <>
-      {TABS.length > 0 && (
-        <Tab.Navigator
-          tabBar={(props) => <TabBar tabs={TABS} {...props} />}
-          screenOptions={{ headerShown: false }}
-          screenLayout={renderScreenLayout}
-        >
-          {TABS.map(({ name, component }) => (
-            <Tab.Screen key={name} name={name} component={component} />
-          ))}
-        </Tab.Navigator>
-      )}
+      <Tab.Navigator
+        tabBar={(props) => <TabBar tabs={TABS} {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderScreenLayout}
+      >
+        {TABS.map(({ name, component }) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
       <FeatureSlot name="Listener" />
     </>
   );

@@ -41,7 +41,6 @@ export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;
   initialValue: string;
-  minValue?: string;
   maxValue?: string;
   onConfirm: (value: string) => void;
   onCancel: () => void;

@@ -6,7 +6,7 @@ export type Session = components['schemas']['Session'];
 
 export const sessionAtom = atom<Session | null>(null);
 
-export const userAtom = atom((get) => get(sessionAtom)?.user ?? null);
+const userAtom = atom((get) => get(sessionAtom)?.user ?? null);
 
 export const userIdAtom = atom((get) => get(userAtom)?.id ?? null);
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { buildScene } from '../scene/scene';
 import { buildCandles, buildModel } from '../test/builders';
 import { resolveViewport } from '../viewport/viewport';
-import { buildCrosshairScene, placeCrosshair } from './crosshair';
+import { buildCrosshairScene, snapCrosshair } from './crosshair';
 
 const candles = buildCandles(200).map((candle, index) => ({ ...candle, volume: index }));
 const crosshair = { timestamp: candles[190].timestamp, y: 120 };
@@ -12,7 +12,7 @@ function getScales(model) {
   return buildScene(model, resolveViewport(null, model)).scales;
 }
 
-function drawCrosshair(position, overrides = {}) {
+function buildSceneAt(position, overrides = {}) {
   const model = buildModel({ candles, ...overrides });
   return buildCrosshairScene(model, getScales(model), position);
 }
@@ -20,11 +20,11 @@ function drawCrosshair(position, overrides = {}) {
 it('snaps a touch beyond the newest candle to that candle', () => {
   const model = buildModel({ candles });
 
-  expect(placeCrosshair(model, getScales(model), { x: 350, y: 50 }).timestamp).toBe(candles[199].timestamp);
+  expect(snapCrosshair(model, getScales(model), { x: 350, y: 50 }).timestamp).toBe(candles[199].timestamp);
 });
 
 it('tags both axes', () => {
-  expect(drawCrosshair(crosshair)).toMatchObject({
+  expect(buildSceneAt(crosshair)).toMatchObject({
     timeLabels: [{ text: '8 Jan 2027 12:25' }],
     valueLabels: [{ text: '105.00' }],
   });
@@ -34,17 +34,17 @@ it('reads the scale of the pane under the finger', () => {
   const lines = [{ label: 'RSI', values: candles.map((_, index) => (index % 2 ? 30 : 70)) }];
   const indicators = [{ id: 'rsi', label: 'RSI', placement: 'pane', lines }];
 
-  expect(drawCrosshair({ ...crosshair, y: 297 }, { indicators }).valueLabels[0].text).toBe('50');
+  expect(buildSceneAt({ ...crosshair, y: 297 }, { indicators }).valueLabels[0].text).toBe('50');
 });
 
 it('shows its candle in the legend', () => {
-  expect(drawCrosshair(crosshair).legend.volume).toBe('190');
+  expect(buildSceneAt(crosshair).legend.volume).toBe('190');
 });
 
 it('shows the last visible candle in the legend when there is no crosshair', () => {
-  expect(drawCrosshair(null).legend.volume).toBe('199');
+  expect(buildSceneAt(null).legend.volume).toBe('199');
 });
 
 it('is cleared when its candle leaves the data', () => {
-  expect(drawCrosshair(crosshair, { candles: candles.slice(0, 1) }).paths).toEqual({});
+  expect(buildSceneAt(crosshair, { candles: candles.slice(0, 1) }).paths).toEqual({});
 });

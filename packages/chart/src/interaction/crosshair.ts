@@ -27,7 +27,7 @@ export interface CrosshairScene {
   valueLabels: AxisLabel[];
 }
 
-export function placeCrosshair(model: ChartModel, scales: Scales, point: { x: number; y: number }): Crosshair {
+export function snapCrosshair(model: ChartModel, scales: Scales, point: { x: number; y: number }): Crosshair {
   'worklet';
   const { timestamp } = model.candles[convertXToIndex(scales.indexScale, point.x)];
   return { timestamp, y: clamp(point.y, 0, getPlotHeight(model)) };

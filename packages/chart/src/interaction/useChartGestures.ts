@@ -11,7 +11,7 @@ import {
 import { cancelAnimation, useAnimatedReaction, useSharedValue, withDecay } from 'react-native-reanimated';
 
 import { anchorViewport, panViewport, resolveViewport, zoomViewport } from '../viewport/viewport';
-import { placeCrosshair } from './crosshair';
+import { snapCrosshair } from './crosshair';
 import { DRAG_THRESHOLD_RANGE_PX } from './dragThreshold';
 
 const LONG_PRESS_DURATION_MS = 250;
@@ -36,7 +36,7 @@ export function useChartGestures({ crosshair, frame, userViewport }: ChartState)
   };
   const moveCrosshair = (point: { x: number; y: number }): void => {
     'worklet';
-    crosshair.set(placeCrosshair(frame.get().model, frame.get().scales, point));
+    crosshair.set(snapCrosshair(frame.get().model, frame.get().scales, point));
   };
   const clearCrosshair = (): void => {
     'worklet';

@@ -11,7 +11,7 @@ import { resolveViewport } from '../viewport/viewport';
 import { buildCrosshairScene } from './crosshair';
 
 /** A scene together with the data that it was built from. */
-export interface Frame extends Scene {
+interface Frame extends Scene {
   model: ChartModel;
 }
 

@@ -6,6 +6,11 @@ import { sliceVisible } from '../viewport/indexScale';
 import { createValueScale } from '../viewport/valueScale';
 import { INDICATOR_PANE_HEIGHT_PX, LEGEND_ROW_HEIGHT_PX } from './dimensions';
 
+export function getOverlayIndicators(indicators: readonly ChartIndicator[]): ChartIndicator[] {
+  'worklet';
+  return indicators.filter((indicator) => indicator.placement === 'overlay');
+}
+
 export function getPaneIndicators(indicators: readonly ChartIndicator[]): ChartIndicator[] {
   'worklet';
   return indicators.filter((indicator) => indicator.placement === 'pane');
@@ -33,7 +38,7 @@ function getVisibleValues(indicator: ChartIndicator, indexScale: IndexScale): nu
 /** Fits the visible candles, their overlays and the levels. */
 export function createPriceScale(model: ChartModel, indexScale: IndexScale): ValueScale {
   'worklet';
-  const overlays = model.indicators.filter((indicator) => indicator.placement === 'overlay');
+  const overlays = getOverlayIndicators(model.indicators);
   const prices = sliceVisible(model.candles, indexScale)
     .flatMap((candle) => [candle.high, candle.low])
     .concat(overlays.flatMap((overlay) => getVisibleValues(overlay, indexScale)))

@@ -18,7 +18,7 @@ interface AxisTextProps {
 /** Shows `labels[index]`, and is invisible while there is no such label. */
 export function AxisText({ axis, labels, index, color, backgroundColor }: AxisTextProps) {
   const text = useDerivedValue(() => labels.get().at(index)?.text ?? '');
-  const placement = useAnimatedStyle(() => {
+  const positionStyle = useAnimatedStyle(() => {
     const label = labels.get().at(index);
     const position = label?.position ?? 0;
     return {
@@ -27,7 +27,7 @@ export function AxisText({ axis, labels, index, color, backgroundColor }: AxisTe
     };
   });
   return (
-    <Animated.View style={[styles.box, styles[axis], { backgroundColor }, placement]}>
+    <Animated.View style={[styles.box, styles[axis], { backgroundColor }, positionStyle]}>
       <ChartText color={color}>{text}</ChartText>
     </Animated.View>
   );

@@ -4,7 +4,7 @@ import type { LayerProps } from './layerProps';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { getPaneIndicators, getPaneTop } from '../layout/panes';
+import { getOverlayIndicators, getPaneIndicators, getPaneTop } from '../layout/panes';
 import { getLineName } from '../scene/scene';
 import { ChartText } from './ChartText';
 import { getLineColor, getPriceLineColor } from './colors';
@@ -14,7 +14,7 @@ const LEVEL_LABELS = { entry: 'Entry', stop: 'Stop-loss', target: 'Target' };
 
 /** The rows above the plot: candle values, overlays and the names of the levels. */
 export function PriceLegend({ colors, model, state }: LayerProps) {
-  const overlays = model.indicators.filter((indicator) => indicator.placement === 'overlay');
+  const overlays = getOverlayIndicators(model.indicators);
   return (
     <View>
       <View style={styles.row} testID="chart-legend">

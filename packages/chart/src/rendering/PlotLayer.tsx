@@ -32,12 +32,12 @@ export function PlotLayer({ colors, model, state: { crosshairScene, frame } }: L
         indicator.lines.map((line, lineIndex) => {
           const name = getLineName(indicator.id, lineIndex);
           const color = getLineColor(line, model, colors);
-          const paint = {
+          const pathProps = {
             line: { stroke: color, strokeWidth: 1.25 },
             histogram: { fill: color, opacity: HISTOGRAM_OPACITY },
             dots: { fill: color },
           }[line.shape ?? 'line'];
-          return <ScenePath key={name} name={name} scene={frame} {...paint} />;
+          return <ScenePath key={name} name={name} scene={frame} {...pathProps} />;
         }),
       )}
       {getPriceLines(model).map((line) => (

@@ -13,7 +13,7 @@ interface ScenePathProps extends Pick<PathProps, 'fill' | 'opacity' | 'stroke' |
   name: string;
 }
 
-export function ScenePath({ scene, name, fill = 'none', ...paint }: ScenePathProps) {
+export function ScenePath({ scene, name, fill = 'none', ...pathProps }: ScenePathProps) {
   const animatedProps = useAnimatedProps(() => ({ d: scene.get().paths[name] || EMPTY_PATH }));
   return (
     <AnimatedPath
@@ -21,7 +21,7 @@ export function ScenePath({ scene, name, fill = 'none', ...paint }: ScenePathPro
       fill={fill}
       strokeLinejoin="round"
       testID={`chart-${name}`}
-      {...paint}
+      {...pathProps}
     />
   );
 }

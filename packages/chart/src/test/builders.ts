@@ -1,6 +1,6 @@
 import type { ChartCandle, ChartModel } from '../types';
 
-export const SESSION_OPEN_TIMESTAMP = Date.parse('2027-01-08T09:15:00+05:30') / 1000;
+const SESSION_OPEN_TIMESTAMP = Date.parse('2027-01-08T09:15:00+05:30') / 1000;
 
 /** Builds one-minute candles; candle `startIndex` starts that many minutes after the open. */
 export function buildCandles(count: number, startIndex = 0): ChartCandle[] {

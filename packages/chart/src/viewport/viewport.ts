@@ -2,8 +2,8 @@ import type { ChartCandle, ChartModel, TimeRange } from '../types';
 
 import { clamp } from './clamp';
 
-export const INITIAL_SLOT_COUNT = 62;
-export const MIN_SLOT_COUNT = 12;
+const INITIAL_SLOT_COUNT = 62;
+const MIN_SLOT_COUNT = 12;
 export const MAX_SLOT_COUNT = 300;
 const RIGHT_MARGIN_SLOT_COUNT = 2;
 const FOCUS_MARGIN_RATIO = 1.5;

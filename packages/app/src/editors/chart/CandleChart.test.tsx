@@ -19,14 +19,23 @@ function ChartWithToggle() {
   );
 }
 
-test('draws a single candle, and shows the empty state once it is removed', async () => {
+async function renderSingleCandle() {
   await renderComponent(<ChartWithToggle />);
   await fireEvent(screen.getByTestId('chart-container'), 'layout', { nativeEvent: { layout: { width: 360 } } });
-
   await pressButton('Toggle data');
+}
+
+test('draws a single candle', async () => {
+  await renderSingleCandle();
+
   expect(screen.getByLabelText('Candle chart')).toBeOnTheScreen();
+});
+
+test('shows the empty state once the last candle is removed', async () => {
+  await renderSingleCandle();
 
   await pressButton('Toggle data');
+
   expect(screen.queryByLabelText('Candle chart')).toBeNull();
   expect(screen.getByText('No candles yet')).toBeOnTheScreen();
 });

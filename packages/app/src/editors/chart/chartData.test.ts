@@ -2,7 +2,6 @@ import type { Schemas } from '../../api';
 
 import { buildCandle, buildCandlePage, buildQuote } from '../../../dev/testing';
 import { applyQuote, joinCandlePages } from './chartData';
-import { getRefreshDelay } from './refreshDelay';
 
 function buildSeries(value: number | null): Schemas['IndicatorSeries'] {
   return {
@@ -37,12 +36,4 @@ test('keeps the extremes of the prices that a forming candle has seen', () => {
 
 test.each([buildQuote({ state: 'stale' }), buildQuote({ timestamp: 0 })])('ignores an outdated quote', (quote) => {
   expect(applyQuote(buildCandle(), quote)).toEqual(buildCandle());
-});
-
-test.each([
-  [601, 3_000],
-  [604, 60_000],
-  [630, 34_000],
-])('refreshes shortly after the minute closes, from server time %i', (serverTime, expected) => {
-  expect(getRefreshDelay(serverTime)).toBe(expected);
 });

@@ -1,5 +1,3 @@
-export type { ChartData } from './chartData';
-
 export { LiveChart } from './LiveChart';
 export { getRefreshDelay } from './refreshDelay';
 export { useChartData } from './useChartData';

@@ -168,7 +168,7 @@ describe('a group', () => {
     expect(getGroup().logic).toBe('OR');
   });
 
-  it('nests a group of the opposite logic, one level deep', async () => {
+  it('nests a group of the opposite logic', async () => {
     const getGroup = await renderGroup([]);
 
     await pressButton('Add group to Entry');
@@ -177,7 +177,12 @@ describe('a group', () => {
     await pressButton('Done');
 
     expect(getGroup().conditions).toEqual([{ logic: 'OR', conditions: [RSI_ABOVE_50] }]);
-    expect(screen.getAllByText('Add group')).toHaveLength(1);
+  });
+
+  it('offers no group inside a nested group', async () => {
+    await renderGroup([{ logic: 'OR', conditions: [RSI_ABOVE_50] }]);
+
+    expect(await screen.findAllByText('Add group')).toHaveLength(1);
   });
 
   it('drops a nested group with its last condition', async () => {
@@ -242,7 +247,7 @@ describe('errors', () => {
     await screen.findByText('Failed.');
 
     respondToConditionEditor(services);
-    await pressButton(/Retry|Try again/);
+    await pressButton('Retry');
 
     expect(await screen.findByText('RSI(14)')).toBeVisible();
   });

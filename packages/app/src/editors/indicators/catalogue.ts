@@ -4,7 +4,7 @@ export type Catalogue = Schemas['IndicatorCatalogue'];
 export type Indicator = Schemas['Indicator'];
 export type Parameter = Schemas['IndicatorParameter'];
 
-export function listIndicators(catalogue: Catalogue): Indicator[] {
+function listIndicators(catalogue: Catalogue): Indicator[] {
   return catalogue.categories.flatMap((category) => category.indicators);
 }
 

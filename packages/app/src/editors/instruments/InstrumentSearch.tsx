@@ -50,13 +50,15 @@ interface SearchResultsProps extends SelectionProps {
 function SearchResults({ search, ...selectionProps }: SearchResultsProps) {
   const query = useInstrumentSearch(search);
   const { recentInstruments } = useRecentInstruments();
-  const listedRecents = search ? [] : recentInstruments;
-  const results = query.data?.filter(({ symbol }) => !listedRecents.some((recent) => recent.symbol === symbol));
+  const listedRecentInstruments = search ? [] : recentInstruments;
+  const results = query.data?.filter(
+    ({ symbol }) => !listedRecentInstruments.some((recent) => recent.symbol === symbol),
+  );
 
   const recentSection = (
     <>
       <SectionLabel>Recent</SectionLabel>
-      {listedRecents.map((instrument) => (
+      {listedRecentInstruments.map((instrument) => (
         <InstrumentRow key={instrument.symbol} instrument={instrument} {...selectionProps} />
       ))}
       {Boolean(results?.length) && <SectionLabel>Suggested</SectionLabel>}
@@ -76,8 +78,8 @@ function SearchResults({ search, ...selectionProps }: SearchResultsProps) {
       keyboardDismissMode="on-drag"
       keyExtractor={({ symbol }) => symbol}
       renderItem={({ item }) => <InstrumentRow instrument={item} {...selectionProps} />}
-      ListHeaderComponent={listedRecents.length ? recentSection : undefined}
-      ListEmptyComponent={listedRecents.length ? undefined : emptyState}
+      ListHeaderComponent={listedRecentInstruments.length ? recentSection : undefined}
+      ListEmptyComponent={listedRecentInstruments.length ? undefined : emptyState}
     />
   );
 }

@@ -25,8 +25,8 @@ function renderField(initialCount = 0, services = createFakeServices()) {
   return renderComponent(<StatefulField initialCount={initialCount} />, { services });
 }
 
-async function toggleMahindra() {
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /^M&M/ }));
+async function toggleInstrument(name: RegExp) {
+  await fireEvent.press(await screen.findByRole('checkbox', { name }));
 }
 
 async function addWholeSector() {
@@ -38,7 +38,7 @@ async function addWholeSector() {
 test('refuses a 51st instrument with the limit message', async () => {
   await renderField(50);
 
-  await toggleMahindra();
+  await toggleInstrument(/^M&M/);
 
   expect(await screen.findByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   expect(screen.getByText('50 of 50 selected')).toBeOnTheScreen();
@@ -47,9 +47,9 @@ test('refuses a 51st instrument with the limit message', async () => {
 test('removes a selected instrument on a second press', async () => {
   await renderField();
 
-  await toggleMahindra();
+  await toggleInstrument(/^M&M/);
   expect(screen.getByRole('checkbox', { name: /^M&M/ })).toBeChecked();
-  await toggleMahindra();
+  await toggleInstrument(/^M&M/);
 
   expect(screen.getByText('0 of 50 selected')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ test('adds nothing of a sector that does not fit, and says why', async () => {
 test('lists a searched instrument as recent after a restart without a connection', async () => {
   const { services, unmount } = await renderField();
   await fireEvent.changeText(screen.getByRole('searchbox'), 'M&M');
-  await toggleMahindra();
+  await toggleInstrument(/^M&M/);
   await unmount();
 
   services.transport.setReachable(false);

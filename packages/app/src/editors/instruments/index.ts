@@ -1,7 +1,6 @@
-export type { Instrument, InstrumentGroup } from './instrumentQueries';
+export type { Instrument } from './instrumentQueries';
 
 export { InstrumentPicker } from './InstrumentPicker';
-export { useGroupMembers, useInstrumentGroups } from './instrumentQueries';
 export { InstrumentSearch } from './InstrumentSearch';
 export { InstrumentsField } from './InstrumentsField';
 export { useRecentInstruments } from './useRecentInstruments';

@@ -8,7 +8,7 @@ import { createThemedStyles, FONT_SIZE, useColors } from '../theme';
 
 export const MAX_FONT_SCALE = 2;
 
-export type TextVariant = 'price' | 'title' | 'heading' | 'strong' | 'body' | 'caption' | 'label';
+type TextVariant = 'price' | 'title' | 'heading' | 'strong' | 'body' | 'caption' | 'label';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

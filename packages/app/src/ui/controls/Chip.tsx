@@ -39,7 +39,7 @@ export function Chip({ label, icon, role = 'button', isSelected, onPress, onRemo
       aria-label={onRemove ? `Remove ${label}` : label}
       {...(role === 'button' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
       feedback="fade"
-      onPress={() => handlePress()}
+      onPress={handlePress}
       style={styles.target}
     >
       {content}

@@ -1,4 +1,3 @@
-import type { components } from '../../generated/api';
 import type { ColorName } from '../theme';
 
 export type OptionValue = string | number;
@@ -17,9 +16,3 @@ export interface ChoiceProps<Value extends OptionValue> {
   value: Value | null | undefined;
   onChange: (value: NoInfer<Value>) => void;
 }
-
-export type Timeframe = NonNullable<components['schemas']['OperandRequest']['timeframe']>;
-
-const TIMEFRAMES: Timeframe[] = ['1m', '3m', '5m', '10m', '15m', '30m', '1h', '1D'];
-
-export const TIMEFRAME_OPTIONS: Option<Timeframe>[] = TIMEFRAMES.map((value) => ({ value, label: value }));

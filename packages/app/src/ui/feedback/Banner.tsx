@@ -30,7 +30,7 @@ export function Banner({ message, tone = 'warning', icon, action, onDismiss }: B
         {message}
       </Text>
       {action && (
-        <Touchable feedback="fade" onPress={() => action.onPress()} style={styles.action}>
+        <Touchable feedback="fade" onPress={action.onPress} style={styles.action}>
           <Text variant="strong" color={color}>
             {action.label}
           </Text>

@@ -19,18 +19,17 @@ interface DateTimeFieldProps extends FieldProps {
 }
 
 interface DateFieldProps extends DateTimeFieldProps {
-  minDate?: string;
   maxDate?: string;
 }
 
 /** Picks a date as `YYYY-MM-DD`. */
-export function DateField({ value, minDate, maxDate, ...props }: DateFieldProps) {
+export function DateField({ value, maxDate, ...props }: DateFieldProps) {
   const initialValue = value ?? maxDate ?? getIstDate();
   return (
     <PickerField
       {...props}
       text={value && formatDate(value)}
-      picker={{ mode: 'date', initialValue, minValue: minDate, maxValue: maxDate }}
+      picker={{ mode: 'date', initialValue, maxValue: maxDate }}
     />
   );
 }
@@ -43,7 +42,7 @@ export function TimeField({ value, ...props }: DateTimeFieldProps) {
 
 interface PickerFieldProps extends Omit<DateTimeFieldProps, 'value'> {
   text: string | null | undefined;
-  picker: Pick<DateTimePickerProps, 'mode' | 'initialValue' | 'minValue' | 'maxValue'>;
+  picker: Pick<DateTimePickerProps, 'mode' | 'initialValue' | 'maxValue'>;
 }
 
 function PickerField({ picker, onChange, ...props }: PickerFieldProps) {

@@ -47,9 +47,3 @@ export function formatRecentTime(instant: Instant): string {
   const time = convertToIst(instant);
   return time.year() === convertToIst(today).year() ? time.format('D MMM, HH:mm') : formatDateTime(instant);
 }
-
-const CHART_TIME_FORMATS = { time: 'HH:mm', day: 'D MMM', month: 'MMM', year: 'YYYY', full: 'D MMM YY HH:mm' };
-
-export function formatChartTime(timestamp: number, precision: keyof typeof CHART_TIME_FORMATS): string {
-  return convertToIst(timestamp).format(CHART_TIME_FORMATS[precision]);
-}

@@ -3,6 +3,8 @@ import type { Control, FieldPath, FieldPathValue, FieldValues, RefCallBack } fro
 
 import { useController } from 'react-hook-form';
 
+import { findErrorMessage } from './formErrors';
+
 /** The props that connect a field component to a form. */
 export interface FieldBinding<Value> {
   value: Value;
@@ -31,20 +33,4 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   const { field, fieldState } = useController({ control, name, rules: { deps: dependents } });
   const { value, onChange, onBlur, ref: inputRef } = field;
   return renderField({ value, onChange, onBlur, inputRef, error: findErrorMessage(fieldState.error) });
-}
-
-/** Returns the first message in a react-hook-form error. */
-export function findErrorMessage(error: unknown): string | undefined {
-  return Object.values(flattenFormError(error)).at(0);
-}
-
-/** Returns the messages of a react-hook-form error by dotted path. It is a tree if the field holds an object or a list. */
-export function flattenFormError(error: unknown, path: string[] = []): Record<string, string> {
-  if (typeof error !== 'object' || error === null) return {};
-  if ('message' in error && typeof error.message === 'string') return { [path.join('.')]: error.message };
-  return Object.fromEntries(
-    Object.entries(error)
-      .filter(([key]) => key !== 'ref')
-      .flatMap(([key, child]) => Object.entries(flattenFormError(child, [...path, key]))),
-  );
 }

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import { Button, findErrorMessage, FormField, Screen, showServerErrors, TextField, useDiscardGuard } from '..';
+import { Button, FormField, Screen, showServerErrors, TextField, useDiscardGuard } from '..';
 import { enterText, pressButton, renderComponent } from '../../../dev/testing';
 import { UserFacingError } from '../../services/UserFacingError';
 
@@ -74,17 +74,18 @@ test('a saved form closes without a question', async () => {
   await expectFormToClose();
 });
 
-test('a failed save is shown beside its field and in a toast', async () => {
+test("a failed save shows a field's error beside it", async () => {
   await renderForm();
 
   await pressButton('Fail to save');
 
   expect(await screen.findByText('This name is taken.')).toBeVisible();
-  expect(await screen.findByText('Not saved.')).toBeOnTheScreen();
 });
 
-test('an error nested in a list is found for the field that holds the list', () => {
-  const error = { conditions: [undefined, { left: { type: 'server', message: 'Unknown indicator.' } }] };
+test('a failed save shows its message in a toast', async () => {
+  await renderForm();
 
-  expect(findErrorMessage(error)).toBe('Unknown indicator.');
+  await pressButton('Fail to save');
+
+  expect(await screen.findByText('Not saved.')).toBeOnTheScreen();
 });

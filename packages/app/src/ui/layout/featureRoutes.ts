@@ -21,7 +21,7 @@ export type RouteParams = { [Name in RouteName]: ReactNavigation.RootParamList[N
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
 
-export type ScreenComponents = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+type ScreenComponents = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
 /** Components that a feature shows outside its own screens. */
 export interface FeatureSlots {

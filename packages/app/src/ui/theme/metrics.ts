@@ -5,7 +5,6 @@ export type SpacingName = keyof typeof SPACING;
 
 export const RADIUS = { button: 4, input: 7, sheet: 10 } as const;
 
-export const FONT_FAMILY = 'System';
 export const FONT_SIZE = { label: 11, caption: 13, body: 14, heading: 15, title: 17, price: 24 } as const;
 
 export const HAIRLINE_WIDTH = StyleSheet.hairlineWidth;

@@ -1,10 +1,10 @@
 import type { Schemas } from '../../src/api';
 
-export function buildCondition(fields: Partial<Schemas['Condition']> = {}): Schemas['Condition'] {
-  return { left: { key: 'rsi', params: { period: 14 } }, comparator: 'crosses_above', right: 30, ...fields };
+export function buildCondition(overrides: Partial<Schemas['Condition']> = {}): Schemas['Condition'] {
+  return { left: { key: 'rsi', params: { period: 14 } }, comparator: 'crosses_above', right: 30, ...overrides };
 }
 
-export function buildStrategy(fields: Partial<Schemas['Strategy']> = {}): Schemas['Strategy'] {
+export function buildStrategy(overrides: Partial<Schemas['Strategy']> = {}): Schemas['Strategy'] {
   return {
     id: 'strategy-1',
     name: 'RSI recovery',
@@ -31,6 +31,6 @@ export function buildStrategy(fields: Partial<Schemas['Strategy']> = {}): Schema
     source_template_id: null,
     is_draft: false,
     updated_at: '2026-03-02T10:00:00+05:30',
-    ...fields,
+    ...overrides,
   };
 }
