@@ -1,7 +1,11 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 5000 });
+
+// The library's own cleanup first yields to the event loop, where timers would update the mounted tree outside `act`.
+// The `pure` import keeps that hook from being registered before this one.
+afterEach(cleanup);
 
 // The query cache's garbage collection timers would keep the Jest process alive for minutes.
 const queryTimers: ReturnType<typeof setTimeout>[] = [];
