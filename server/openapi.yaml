@@ -2278,6 +2278,28 @@ paths:
           $ref: '#/components/responses/Error'
         5XX:
           $ref: '#/components/responses/Error'
+  /signals/{signal_id}/read:
+    post:
+      operationId: signals_read_create
+      description: Mark the notifications that open this signal as read.
+      parameters:
+      - in: path
+        name: signal_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - signals
+      security:
+      - accessToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/Error'
+        5XX:
+          $ref: '#/components/responses/Error'
   /strategies:
     get:
       operationId: strategies_list

@@ -25,7 +25,7 @@ def build_signal_alert(signal: Signal, deployment: Deployment, strategy_name: st
         kind=NotificationKind.ENTRY if signal.is_entry else NotificationKind.EXIT,
         title=f"{verb} {format_quantity(signal.quantity, signal.instrument)} at {price}",
         body=f"{signal.get_reason_display()} in {strategy_name}. {met_sentences}".strip(),
-        link_path=f"alerts/{signal.id}",
+        link_path=get_signal_link_path(signal.id),
         is_paper=deployment.is_paper,
     )
 
@@ -52,7 +52,7 @@ def build_ended_stop_alert(stop: Order, entry_signal_id: UUID, *, has_lapsed: bo
         title=f"{stop.instrument.symbol} is unprotected: its stop-loss order {outcome}",
         body="The position is still open, and its stop is now only an alert. "
         + ("Place the order again after the next open." if has_lapsed else "Place the order again, or exit."),
-        link_path=f"alerts/{entry_signal_id}",
+        link_path=get_signal_link_path(entry_signal_id),
     )
 
 
@@ -110,6 +110,10 @@ def build_ended_login_alert(user_id: UUID, broker: str, day: date) -> Notificati
         body="A deployment has a position or an open order there. Until you log in, Niyam cannot see fills or exit.",
         link_path="brokers",
     )
+
+
+def get_signal_link_path(signal_id: UUID) -> str:
+    return f"alerts/{signal_id}"
 
 
 def format_quantity(quantity: int, instrument: Instrument) -> str:

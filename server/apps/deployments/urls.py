@@ -14,6 +14,7 @@ urlpatterns = [
     path("strategies/<uuid:strategy_id>/deployment-options", views.DeploymentOptionsView.as_view()),
     path("bots/<int:bot_id>", views.BotExplanationView.as_view()),
     path("signals/<uuid:signal_id>", views.SignalDetailView.as_view()),
+    path("signals/<uuid:signal_id>/read", views.SignalReadView.as_view()),
     path("signals/<uuid:signal_id>/execute", views.SignalExecutionView.as_view()),
     path("deployment-positions/<uuid:position_id>/exit", views.PositionExitView.as_view()),
     path("deployment-positions/<uuid:position_id>/stop-loss", views.StopLossView.as_view()),

@@ -13,6 +13,7 @@ from apps.accounts.requests import get_request_user
 from apps.brokers.requests import BROKER_TOKEN_PARAMETER, get_presented_token
 from apps.common.validation import validate_input
 from apps.deployments import execution, explanations, lifecycle, reports, risk, selectors
+from apps.deployments.alerts import get_signal_link_path
 from apps.deployments.choices import DeploymentType
 from apps.deployments.models import Deployment, Position, Signal
 from apps.deployments.serializers.deployments import (
@@ -27,6 +28,7 @@ from apps.deployments.serializers.deployments import (
 from apps.deployments.serializers.positions import DeploymentPositionSerializer, StopLossInputSerializer
 from apps.deployments.serializers.risk import RiskLimitsSerializer, RiskOverviewSerializer
 from apps.deployments.serializers.signals import SignalDetailSerializer, SignalSerializer
+from apps.notifications.services import mark_link_read
 from apps.orders.serializers.orders import OrderSerializer
 from apps.orders.serializers.requests import OrderDraftSerializer
 
@@ -122,6 +124,15 @@ class SignalDetailView(APIView):
     def get(self, request: Request, signal_id: UUID) -> Response:
         signal = selectors.get_signal(get_request_user(request), signal_id)
         return Response(SignalDetailSerializer(reports.build_signal_detail(signal)).data)
+
+
+class SignalReadView(APIView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, signal_id: UUID) -> Response:
+        """Mark the notifications that open this signal as read."""
+        user = get_request_user(request)
+        mark_link_read(user=user, link_path=get_signal_link_path(selectors.get_signal(user, signal_id).id))
+        return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class SignalExecutionView(APIView):

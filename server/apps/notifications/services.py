@@ -69,6 +69,10 @@ def mark_notification_read(*, user: User, notification_id: UUID) -> None:
     mark_read(Notification.objects.filter(id=notification.id))
 
 
+def mark_link_read(*, user: User, link_path: str) -> None:
+    mark_read(user.notifications.filter(link=LINK_PREFIX + link_path))
+
+
 def mark_inbox_read(*, user: User, until: datetime) -> None:
     mark_read(user.notifications.filter(created_at__lte=until))
 

@@ -4,11 +4,9 @@ from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple, Protocol
 
-from django.db import IntegrityError, transaction
+from django.db import transaction
 from django.utils import timezone
 
-from apps.accounts.models import User
-from apps.brokers.selectors import get_charges_broker
 from apps.common.websocket import send_user_messages
 from apps.market.models import Instrument
 from apps.orders.checks import get_tradable_price
@@ -42,53 +40,14 @@ class PaperResult(NamedTuple):
         return self.gross_pnl - self.charges
 
 
-def open_paper_position(
-    *,
-    user: User,
-    idempotency_key: str,
-    instrument: Instrument,
-    side: Side,
-    product: HoldingMode,
-    quantity: int,
-    price: float,
-    filled_at: datetime | None = None,
-) -> PaperPosition:
-    """Fill a paper entry at `price`, or return the position that `idempotency_key` has already opened."""
-    position = PaperPosition(
-        user=user,
-        instrument=instrument,
-        side=side,
-        product=product,
-        charges_broker=get_charges_broker(user),
-        quantity=quantity,
-        entry_price=price,
-        created_at=filled_at or timezone.now(),
-    )
-    fill_paper_entry(position, idempotency_key)
-    try:
-        with transaction.atomic():
-            save_paper_positions([position])
-    except IntegrityError:
-        if existing_position := user.paper_positions.filter(entry_order__idempotency_key=idempotency_key).first():
-            return existing_position
-        raise
-    return position
-
-
 @transaction.atomic
-def close_paper_position(
-    position: PaperPosition,
-    *,
-    price: float,
-    source: OrderSource = OrderSource.SIGNAL,
-    filled_at: datetime | None = None,
-) -> PaperPosition:
-    """Fill the exit of `position` at `price`. A position that is already closed is returned unchanged."""
+def close_paper_position(position: PaperPosition, *, price: float) -> PaperPosition:
+    """Fill a manual exit of `position` at `price`. A position that is already closed is returned unchanged."""
     position.refresh_from_db(from_queryset=PaperPosition.objects.select_for_update(no_key=True))
     if position.closed_at:
         return position
 
-    fill_paper_exit(position, price=price, source=source, filled_at=filled_at or timezone.now())
+    fill_paper_exit(position, price=price, source=OrderSource.MANUAL, filled_at=timezone.now())
     save_paper_positions([position])
     paper_position_closed.send(PaperPosition, position=position)
     return position
@@ -98,7 +57,7 @@ def exit_paper_position(position: PaperPosition) -> PaperPosition:
     """Close `position` at the live price, at the user's request."""
     if position.closed_at:
         return position
-    return close_paper_position(position, price=get_tradable_price(position.instrument), source=OrderSource.MANUAL)
+    return close_paper_position(position, price=get_tradable_price(position.instrument))
 
 
 def fill_paper_entry(position: PaperPosition, idempotency_key: str) -> None:

@@ -25,7 +25,7 @@ def schedule_reconciliation() -> None:
             reconcile_orders.delay(str(link.id))
 
 
-@shared_task
+@shared_task(expires=LOCK_TIMEOUT_SECONDS)
 def reconcile_orders(link_id: str) -> None:
     link = BrokerLink.objects.filter(id=link_id).first()
     # The lock keeps one slow account from occupying every worker. Correctness does not depend on it.

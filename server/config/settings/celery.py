@@ -14,7 +14,7 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TIMEZONE = TIME_ZONE
 
-# Long tasks are routed to the `backtests` queue, so that they never delay an alert.
+# Long tasks go to `backtests`, and those that wait for a broker or SMTP to `external`, so that none delays an alert.
 CELERY_TASK_DEFAULT_QUEUE = "live"
 CELERY_TASK_ROUTES = {
     "apps.backtests.tasks.process_pending_rows": {"queue": "backtests"},
@@ -22,6 +22,10 @@ CELERY_TASK_ROUTES = {
     "apps.market.candles.tasks.*": {"queue": "backtests"},
     "apps.market.sync.tasks.*": {"queue": "backtests"},
     "apps.operations.tasks.delete_old_data": {"queue": "backtests"},
+    "apps.brokers.tasks.sync_kite_instruments": {"queue": "external"},
+    "apps.deployments.tasks.sync_positions": {"queue": "external"},
+    "apps.notifications.tasks.send_fallback_emails": {"queue": "external"},
+    "apps.orders.tasks.reconcile_orders": {"queue": "external"},
 }
 CELERY_TASK_IGNORE_RESULT = True
 

@@ -27,7 +27,7 @@ SENTRY_DSN = env.str("SENTRY_DSN", default="")
 
 QUEUE_PROBE_INTERVAL_SECONDS = 5
 # `GET /health` reports a queue whose tasks wait longer than this.
-MAX_DELAY_SECONDS_BY_QUEUE = {"live": 15, "backtests": 300}
+MAX_DELAY_SECONDS_BY_QUEUE = {"live": 15, "external": 60, "backtests": 300}
 
 BACKTEST_RETENTION_DAY_COUNT = env.int("BACKTEST_RETENTION_DAY_COUNT", default=90)
 

@@ -21,7 +21,7 @@ from dev.faults.catalogue import Fault
 from dev.polling import wait_until
 from dev.stack.processes import Command, get_commands
 
-APPLICATION_PROCESS_NAMES = ["sandbox", "api", "live", "backtests", "beat", "feed"]
+APPLICATION_PROCESS_NAMES = ["sandbox", "api", "live", "external", "backtests", "beat", "feed"]
 # PostgreSQL refuses to run as root.
 POSTGRES_USER = "nobody" if os.geteuid() == 0 else None
 

@@ -15,6 +15,7 @@ def get_commands() -> dict[str, Command]:
     return {
         "api": [sys.executable, "-m", "config.serve", f"--port={API_PORT}"],
         "live": get_worker_command("live"),
+        "external": get_worker_command("external"),
         "backtests": get_worker_command("backtests"),
         "beat": [*CELERY, "beat", f"--schedule={STATE_DIRECTORY / 'beat-schedule'}"],
         "sandbox": [sys.executable, "-m", "dev.sandbox"],

@@ -15,6 +15,7 @@ export { DEPLOYMENTS_KEY, useDeploymentQueryOptions, useDeployments, useDeployme
 export { useApi, useAuth, useServerMessage } from './hooks';
 export { CURSOR_PAGINATION, flattenPages } from './pagination';
 export { usePlan } from './plan';
+export { NOTIFICATIONS_KEY } from './notifications';
 export { useBackgroundConnection, useRequestPushPermission } from './pushHooks';
 export { PERSISTED_QUERY } from './queryPersistence';
 export { getStrategyKey, getStrategyQueryOptions } from './strategies';

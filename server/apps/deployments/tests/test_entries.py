@@ -46,6 +46,16 @@ def test_signal_sends_a_notification_that_opens_it(trader, market):
     assert notification.link == f"niyam://alerts/{Signal.objects.get().id}"
 
 
+def test_reading_a_signal_marks_only_its_notification_as_read(api_client, user, market):
+    deployment, _ = create_deployment(user), create_deployment(user)
+    market.close_candle(200)
+    signal = deployment.signals.get()
+
+    api_client.post(f"/signals/{signal.id}/read")
+
+    assert user.notifications.exclude(read_at=None).get().link == f"niyam://alerts/{signal.id}"
+
+
 def test_longer_time_frame_is_checked_only_at_its_close(user, market):
     create_deployment(user, timeframe="5m")
 

@@ -5,7 +5,7 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from apps.deployments.models import Bot
-from apps.deployments.tests.builders import MONDAY, Market, build_close_group, create_deployment, post_execution
+from apps.deployments.tests.builders import MONDAY, Market, build_close_group, create_deployment
 from apps.market.tests.builders import create_instruments, set_quote
 from engine.ist import to_timestamp
 
@@ -52,14 +52,23 @@ def test_instrument_without_candles_has_no_conditions(api_client, user, market):
     assert (explanation["bot"]["status"], explanation["entry"]) == ("feed_stale", None)
 
 
-def test_status_follows_a_live_trade(api_client, trader, market, raise_entry_alert):
-    signal = raise_entry_alert()
+def test_status_shows_an_entry_alert(api_client, raise_entry_alert):
+    raise_entry_alert()
+
     assert get_explanation(api_client)["bot"]["status"] == "entry_alerted"
 
-    post_execution(trader, signal)
+
+def test_status_shows_an_open_position(api_client, open_live_position):
+    open_live_position()
+
     assert get_explanation(api_client)["bot"]["status"] == "in_position"
 
+
+def test_status_shows_an_exit_alert(api_client, market, open_live_position):
+    open_live_position()
+
     market.publish_tick(489)
+
     assert get_explanation(api_client)["bot"]["status"] == "exit_alerted"
 
 

@@ -137,13 +137,19 @@ def test_stopped_deployment_cannot_be_resumed(api_client, user):
     assert api_client.post(f"/deployments/{deployment.id}/resume").data["code"] == "deployment_ended"
 
 
-def test_expired_deployment_is_monitored_until_its_position_closes(api_client, user, market):
+@pytest.fixture
+def expire_with_open_position(user, market):
     create_deployment(user, validity="today", holding_mode="overnight")
     market.close_candle(200)
     market.close_session(200)
     run_housekeeping()
+
+
+def test_expired_deployment_with_a_position_is_listed_as_monitoring(api_client, expire_with_open_position):
     assert [row["state"] for row in api_client.get("/deployments?is_monitoring=true").data["results"]] == ["expired"]
 
+
+def test_expired_deployment_is_monitored_until_its_position_closes(api_client, market, expire_with_open_position):
     market.open_session(TUESDAY, 190)
     market.close_candles(190, 191)
 

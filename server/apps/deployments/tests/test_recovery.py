@@ -10,9 +10,11 @@ from apps.common.redis import get_redis_client
 from apps.common.tests.concurrency import run_concurrently
 from apps.deployments.bots import runner
 from apps.deployments.models import Bot, RiskLimits, Signal
-from apps.deployments.tasks import check_prices, run_bots
+from apps.deployments.tasks import check_prices, run_bots, sync_positions
 from apps.deployments.tests.builders import MONDAY, TUESDAY, Market, build_close_group, create_deployment, list_signals
 from apps.market.tests.builders import create_instruments, set_quote
+from apps.notifications.tasks import send_fallback_emails
+from apps.orders.tasks import reconcile_orders
 
 
 @pytest.fixture
@@ -209,3 +211,11 @@ def test_error_in_one_instrument_delays_only_that_instrument(user, time_machine,
     Market(time_machine, failing_instrument).close_candle(201)
     run_bots()
     assert Signal.objects.get(instrument=failing_instrument).price == 200
+
+
+@pytest.mark.parametrize("task", [reconcile_orders, sync_positions, send_fallback_emails], ids=lambda task: task.name)
+def test_task_that_waits_for_a_broker_or_smtp_is_not_on_the_queue_of_the_bots(task):
+    def get_queue_name(routed_task):
+        return routed_task.app.amqp.router.route({}, routed_task.name)["queue"].name
+
+    assert get_queue_name(task) not in (get_queue_name(run_bots), get_queue_name(check_prices))

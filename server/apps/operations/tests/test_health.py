@@ -19,7 +19,7 @@ def freeze_clock(time_machine):
 
 def send_probes():
     scheduler = Scheduler(celery_app)
-    for entry_name in ("probe-live-queue", "probe-backtests-queue"):
+    for entry_name in ("probe-live-queue", "probe-external-queue", "probe-backtests-queue"):
         scheduler.apply_async(scheduler.schedule[entry_name])
 
 

@@ -4,26 +4,23 @@ from typing import Any
 
 from apps.market.tests.builders import set_quote
 from apps.orders.drafts import build_exit_draft, build_stop_loss_draft
-from apps.orders.models import Order
-from apps.orders.paper import open_paper_position
+from apps.orders.models import Order, PaperPosition
+from apps.orders.paper import fill_paper_entry, save_paper_positions
 from apps.orders.placement import place_order, send_order, store_order
 from apps.orders.tasks import schedule_reconciliation
-from engine.markets import HoldingMode, Side
+from engine.markets import Broker, HoldingMode, Side
 
 
 def generate_key():
     return uuid.uuid4().hex
 
 
-def create_paper_position(user, instrument, **fields):
-    defaults = {
-        "idempotency_key": generate_key(),
-        "side": Side.BUY,
-        "product": HoldingMode.INTRADAY,
-        "quantity": 5,
-        "price": 1000.0,
-    }
-    return open_paper_position(user=user, instrument=instrument, **defaults | fields)
+def create_paper_position(user, instrument, price=1000.0, **fields):
+    defaults = {"side": Side.BUY, "product": HoldingMode.INTRADAY, "quantity": 5, "charges_broker": Broker.ZERODHA}
+    position = PaperPosition(user=user, instrument=instrument, entry_price=price, **defaults | fields)
+    fill_paper_entry(position, generate_key())
+    save_paper_positions([position])
+    return position
 
 
 @dataclass

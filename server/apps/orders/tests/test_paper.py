@@ -23,14 +23,6 @@ def post_exit(api_client, position):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_two_workers_fill_one_signal_once(user, instrument):
-    positions = run_concurrently(lambda: create_paper_position(user, instrument, idempotency_key="signal:1"), 2)
-
-    assert set(positions) == {PaperPosition.objects.get(quantity=5)}
-    assert Order.objects.count() == 1
-
-
-@pytest.mark.django_db(transaction=True)
 def test_concurrent_exits_close_a_position_once(user, instrument, record_events):
     create_paper_position(user, instrument)
     events = record_events(paper_position_closed)

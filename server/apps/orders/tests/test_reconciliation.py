@@ -60,14 +60,14 @@ def test_absence_from_one_late_read_does_not_reject_an_order(trader, time_machin
     assert reconcile_order(order).is_outcome_unknown
 
 
-def test_order_that_stays_absent_for_the_timeout_is_rejected(trader, time_machine, settings):
+@pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, "pending"), (0, "rejected")])
+def test_absent_order_is_rejected_at_the_timeout(trader, time_machine, settings, offset_seconds, expected_status):
     trader.linked.script(outcomes=["lost"])
     order = reconcile_order(trader.place_order())
 
-    time_machine.shift(settings.ORDER_ABSENCE_TIMEOUT_SECONDS - 1)
-    assert reconcile_order(order).is_outcome_unknown
-    time_machine.shift(1)
-    assert reconcile_order(order).status == "rejected"
+    time_machine.shift(settings.ORDER_ABSENCE_TIMEOUT_SECONDS + offset_seconds)
+
+    assert reconcile_order(order).status == expected_status
 
 
 def test_order_that_appears_after_its_rejection_is_corrected_and_reported(trader, place_missing_order):
@@ -87,18 +87,25 @@ def test_open_order_that_appears_after_its_rejection_can_be_cancelled(trader, pl
     assert trader.post_cancellation(reconcile_order(order)).data["status"] == "cancelled"
 
 
-def test_exit_that_appears_beside_its_replacement_is_reported_and_followed(trader, place_missing_order):
+@pytest.fixture
+def replaced_exit(trader, place_missing_order):
+    """A missing exit that has appeared as open after another exit was placed."""
     trader.add_position(10)
     exit_fields = {"side": "sell", "is_exit": True, "order_type": "limit"}
     order = place_missing_order(limit_price=510, **exit_fields)
     trader.place_order(limit_price=520, **exit_fields)
     trader.linked.script(release_orders=True)
+    return reconcile_order(order)
 
-    reconcile_order(order)
-    assert trader.user.notifications.filter(kind="warning").count() == 1
 
+def test_exit_that_appears_beside_its_replacement_is_reported(trader, replaced_exit):
+    assert trader.user.notifications.get(kind="warning").link == f"niyam://orders/{replaced_exit.id}"
+
+
+def test_exit_that_appears_beside_its_replacement_is_polled_until_it_fills(trader, replaced_exit):
     trader.set_price(510)
-    assert reconcile_order(order).status == "complete"
+
+    assert reconcile_order(replaced_exit).status == "complete"
 
 
 def test_missing_order_of_an_earlier_day_is_not_polled(trader, place_missing_order, time_machine):

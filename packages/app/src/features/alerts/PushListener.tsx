@@ -4,11 +4,10 @@ import { useAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
-import { useInvalidateOnMessage } from '../../api';
+import { NOTIFICATIONS_KEY, useInvalidateOnMessage } from '../../api';
 import { useServices } from '../../services/ServicesContext';
 import { pushPermissionAtom } from '../../state/push';
 import { showToast } from '../../ui';
-import { NOTIFICATIONS_KEY } from './inbox/queries';
 import { useOpenNotification } from './inbox/useOpenNotification';
 
 /** Opens pressed notifications, and shows an alert as a toast when the operating system cannot display it. */

@@ -2,11 +2,9 @@ import type { Schemas } from '../../../api';
 
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { CURSOR_PAGINATION, PERSISTED_QUERY, useApi } from '../../../api';
+import { CURSOR_PAGINATION, NOTIFICATIONS_KEY, PERSISTED_QUERY, useApi } from '../../../api';
 
 export type Notification = Schemas['Notification'];
-
-export const NOTIFICATIONS_KEY = ['notifications'];
 
 export function useNotifications() {
   const api = useApi();

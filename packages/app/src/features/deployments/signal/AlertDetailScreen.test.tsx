@@ -54,6 +54,12 @@ test('shows the age, the conditions with their values, and the move since the al
   expect(screen.getByText('EMA(20): 498.25')).toBeVisible();
 });
 
+test('opening an alert marks it as read', async () => {
+  const { transport } = await openAlert(buildSignalDetail());
+
+  expect(transport.getRequests('POST /signals/{signal_id}/read')).toHaveLength(1);
+});
+
 test('Execute sends the alert’s order and returns to its fill', async () => {
   const { transport } = await openAlert(buildSignalDetail({ product: 'overnight' }));
 

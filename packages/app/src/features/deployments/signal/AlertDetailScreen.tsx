@@ -16,6 +16,7 @@ import { StrategyChart } from '../StrategyChart';
 import { ExecuteAction } from './ExecuteAction';
 import { SignalOutcome } from './SignalOutcome';
 import { SignalSummary } from './SignalSummary';
+import { useMarkSignalRead } from './useMarkSignalRead';
 
 const KIND_LABELS = { entry: 'Entry alert', exit: 'Exit alert' };
 
@@ -23,6 +24,7 @@ type SignalDetail = Schemas['SignalDetail'];
 
 export function AlertDetailScreen({ route }: ScreenProps<'AlertDetail'>) {
   const query = useSignalDetail(route.params.signalId);
+  useMarkSignalRead(route.params.signalId);
   const signal = query.data?.signal;
   return (
     <Screen
