@@ -1,17 +1,14 @@
 """Last prices. The feed keeps them in Redis; without it, they come from the last stored candle."""
 
 import json
-import logging
 import time
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass, replace
 from enum import StrEnum
-from typing import cast
 
 from django.conf import settings
-from redis import RedisError
 
-from apps.common.redis import get_channel_name, get_redis_client
+from apps.common.redis import get_channel_name, get_redis_client, read_hash_fields
 from apps.market.calendars import get_calendars
 from apps.market.candles.reading import CandlesByTimeframe, load_latest_candles
 from apps.market.events import quotes_published
@@ -22,8 +19,6 @@ from engine.ist import to_date, to_timestamp
 from engine.markets import Exchange
 from engine.sessions import compute_end_timestamps, index_sessions
 from engine.timeframes import Timeframe
-
-logger = logging.getLogger(__name__)
 
 QUOTES_KEY = "market:quotes"
 HEARTBEATS_KEY = "market:heartbeats"
@@ -148,13 +143,3 @@ def build_candle_quote(symbol: str, candles_by_timeframe: CandlesByTimeframe, ca
     daily_candles = candles_by_timeframe[Timeframe.DAY_1]
     earlier_closes = daily_candles.close[daily_candles.timestamp < to_timestamp(to_date(timestamp - 1))]
     return Quote(symbol, last_price, earlier_closes[-1].item() if len(earlier_closes) else None, timestamp)
-
-
-def read_hash_fields(key: str, fields: list[str]) -> dict[str, bytes]:
-    """Return the `fields` that the Redis hash has, or none if Redis is unreachable."""
-    try:
-        values = cast(list[bytes | None], get_redis_client().hmget(key, fields))
-    except RedisError:
-        logger.exception("Could not read %s from Redis", key)
-        return {}
-    return {field: value for field, value in zip(fields, values, strict=True) if value is not None}

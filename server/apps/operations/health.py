@@ -8,8 +8,8 @@ from django.conf import settings
 from django.db import connection
 
 from apps.common.errors import OUTAGE_ERRORS
-from apps.common.redis import get_redis_client
-from apps.market.quotes import HEARTBEATS_KEY, QuoteState, get_market_states, read_hash_fields
+from apps.common.redis import get_redis_client, read_hash_fields
+from apps.market.quotes import HEARTBEATS_KEY, QuoteState, get_market_states
 from engine.markets import Exchange
 
 QUEUE_PROBES_KEY = "operations:queue-probes"

@@ -3,9 +3,8 @@
 import time
 from collections.abc import Collection, Iterable
 
-from apps.common.redis import get_redis_client
+from apps.common.redis import get_redis_client, read_hash_fields
 from apps.market.models import Instrument
-from apps.market.quotes import read_hash_fields
 from engine.ist import to_date, to_timestamp
 
 ANNOUNCEMENTS_KEY = "market:announced-closes"
