@@ -81,19 +81,31 @@ def test_no_request_changes_another_users_rows(account, broker_sandbox, instrume
             assert owned_rows - read_rows() == set()
 
 
-@pytest.mark.django_db(transaction=True)
-async def test_websocket_neither_sends_nor_acknowledges_another_users_notification(user, other_user):
-    notification = await database_sync_to_async(notify_user)(user)
-    tokens = await database_sync_to_async(create_session)(other_user)
-    acknowledgement = {"notification_ids": [str(notification.id)], "device_token": uuid.uuid4().hex}
+async def exchange_messages(user, *messages):
+    """Send `messages` and a ping as `user`, and return the types of the first two replies."""
+    tokens = await database_sync_to_async(create_session)(user)
     socket = WebsocketCommunicator(application, "/ws")
     await socket.connect()
+    for message in ({"type": "authenticate", "access_token": tokens.access_token}, *messages, {"type": "ping"}):
+        await socket.send_json_to(message)
+    reply_types = [(await socket.receive_json_from(timeout=5))["type"] for _ in range(2)]
+    await socket.disconnect()
+    return reply_types
 
-    await socket.send_json_to({"type": "authenticate", "access_token": tokens.access_token})
-    await socket.send_json_to({"type": "acknowledge_notifications", **acknowledgement})
-    await socket.send_json_to({"type": "ping"})
 
-    assert [(await socket.receive_json_from(timeout=5))["type"] for _ in range(2)] == ["authenticated", "pong"]
+@pytest.fixture
+def notification(transactional_db, user):
+    return notify_user(user)
+
+
+async def test_websocket_does_not_send_another_users_notification(notification, other_user):
+    assert await exchange_messages(other_user) == ["authenticated", "pong"]
+
+
+async def test_websocket_does_not_acknowledge_another_users_notification(notification, other_user):
+    acknowledgement = {"notification_ids": [str(notification.id)], "device_token": uuid.uuid4().hex}
+
+    await exchange_messages(other_user, {"type": "acknowledge_notifications", **acknowledgement})
+
     await notification.arefresh_from_db()
     assert notification.acknowledged_at is None
-    await socket.disconnect()

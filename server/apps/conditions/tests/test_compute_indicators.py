@@ -7,7 +7,7 @@ from django.core.management import CommandError, call_command
 
 @pytest.fixture
 def run_command(tmp_path):
-    def run(operands, *options, file_name="INFY_1m.csv"):
+    def compute_indicators(operands, *options, file_name="INFY_1m.csv"):
         rows = [
             f"2024-01-01 09:{15 + index}:00,{price},{price},{price},{price},10"
             for index, price in enumerate([10, 11, 13])
@@ -18,7 +18,7 @@ def run_command(tmp_path):
         call_command("compute_indicators", tmp_path / "operands.json", tmp_path / file_name, *options, stdout=output)
         return output.getvalue().splitlines()
 
-    return run
+    return compute_indicators
 
 
 def test_prints_full_precision_and_empty_undefined_cells(run_command):

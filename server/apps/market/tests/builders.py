@@ -49,10 +49,6 @@ def create_calendar_day(day, open_time=None, close_time=None, exchange=Exchange.
     return CalendarDay.objects.update_or_create(exchange=exchange, date=day, defaults=times)[0]
 
 
-def open_market_today(exchange=Exchange.NSE):
-    return create_calendar_day(timezone.localdate(), time.min, time.min, exchange)
-
-
 def build_candles(timestamps, closes):
     """Build candles that each open at the previous close, with a volume of 100."""
     close = np.array(closes, dtype=np.float64)

@@ -16,12 +16,12 @@ EXPECTED_CANDLE = Candle(to_timestamp(date(2024, 1, 15), time(9, 15)), 1000, 101
 
 @pytest.fixture
 def read_lines(tmp_path):
-    def read(*lines, name="INFY_1m.csv"):
+    def read_as_file(*lines, name="INFY_1m.csv"):
         path = tmp_path / name
         path.write_bytes("\n".join(lines).encode())
         return read_candle_file(path)
 
-    return read
+    return read_as_file
 
 
 def format_row(time_of_day, values="10,12,9,11,500"):

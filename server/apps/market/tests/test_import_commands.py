@@ -14,13 +14,13 @@ MAHINDRA_ROW = "Mahindra & Mahindra Ltd.,Automobile,M&M,EQ,INE101A01026"
 
 @pytest.fixture
 def write_daily_file(tmp_path):
-    def write(prices_by_date, symbol="INFY"):
+    def write_file(prices_by_date, symbol="INFY"):
         path = tmp_path / f"{symbol}_1D.csv"
         rows = [f"{day},{price},{price},{price},{price},1" for day, price in prices_by_date.items()]
         path.write_text("\n".join(["date,open,high,low,close,volume", *rows]))
         return path
 
-    return write
+    return write_file
 
 
 @pytest.fixture

@@ -22,11 +22,11 @@ TODAY, YESTERDAY = date(2024, 6, 13), date(2024, 6, 12)
 
 @pytest.fixture(autouse=True)
 def move_to(time_machine):
-    def move(time_of_day, day=TODAY):
+    def move_clock(time_of_day, day=TODAY):
         time_machine.move_to(datetime.combine(day, time_of_day, IST), tick=False)
 
-    move(time(10, 2))
-    return move
+    move_clock(time(10, 2))
+    return move_clock
 
 
 @pytest.fixture

@@ -10,6 +10,7 @@ from apps.market.quotes import get_quotes_channel
 from apps.market.tests.builders import create_dynamic_contract, create_future, create_instrument, set_quote
 from apps.realtime.consumers import CLOSE_CODE_BAD_MESSAGE
 from apps.realtime.messages import MAX_SUBSCRIBED_SYMBOL_COUNT, QuotesMessage
+from apps.realtime.tests.sockets import receive_close_code
 from dev.sandbox.market.tests.fixtures import START_TIME, TODAY
 from engine.ist import to_timestamp
 
@@ -108,7 +109,7 @@ async def test_too_many_symbols_close_the_connection(socket):
 
     await socket.send_json_to({"type": "subscribe_quotes", "symbols": symbols})
 
-    assert (await socket.receive_output(timeout=5))["code"] == CLOSE_CODE_BAD_MESSAGE
+    assert await receive_close_code(socket) == CLOSE_CODE_BAD_MESSAGE
 
 
 async def test_last_disconnection_ends_the_redis_subscription(socket, equities):

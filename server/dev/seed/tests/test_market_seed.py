@@ -94,12 +94,11 @@ def test_nothing_is_seeded_when_the_simulation_is_off(monkeypatch):
     assert not Instrument.objects.exists()
 
 
-def test_neither_seed_nor_daily_sync_changes_a_database_with_imported_instruments():
+@pytest.mark.parametrize("load_market", [lambda: call_command("seed_market"), refresh_instruments, refresh_calendar])
+def test_simulated_data_stays_out_of_a_database_with_imported_instruments(load_market):
     imported = create_instrument("M&M")
 
-    call_command("seed_market")
-    refresh_instruments()
-    refresh_calendar()
+    load_market()
 
     assert list(Instrument.objects.all()) == [imported]
     assert not imported.broker_instruments.exists()

@@ -124,10 +124,17 @@ def test_candle_closes_on_time_without_a_following_tick(driver):
     assert driver.load_todays_candles()[-1].close == last_price
 
 
-def test_prices_are_stale_while_the_feed_is_down_and_live_after_resubscription(driver):
+def test_prices_are_stale_while_the_feed_is_down(driver):
+    driver.disconnect_stream()
+
+    driver.advance_to("10:01:30", is_stream_up=False)
+
+    assert get_quote(driver.instrument).state is QuoteState.STALE
+
+
+def test_prices_are_live_after_resubscription(driver):
     driver.disconnect_stream()
     driver.advance_to("10:01:30", is_stream_up=False)
-    assert get_quote(driver.instrument).state is QuoteState.STALE
 
     driver.restore_stream()
 

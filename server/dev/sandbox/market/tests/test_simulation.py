@@ -22,8 +22,11 @@ def instrument(request):
     return index_by_symbol(FRIDAY)[request.param]
 
 
-def test_market_has_over_100_equities_and_a_full_nifty_50():
+def test_market_has_over_100_equities():
     assert len(list_equities()) >= 100
+
+
+def test_nifty_50_has_50_members():
     assert sum("Nifty 50" in equity.index_names for equity in list_equities()) == 50
 
 
