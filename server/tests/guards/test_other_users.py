@@ -107,5 +107,5 @@ async def test_websocket_does_not_acknowledge_another_users_notification(notific
 
     await exchange_messages(other_user, {"type": "acknowledge_notifications", **acknowledgement})
 
-    await notification.arefresh_from_db()
+    await database_sync_to_async(notification.refresh_from_db)()
     assert notification.acknowledged_at is None

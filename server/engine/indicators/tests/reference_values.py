@@ -208,7 +208,7 @@ def compute_day_levels(candles):
         "session_volume": sessions.volume.cumsum(),
         "twap": sessions.ohlc4.expanding().mean(),
         "session_minutes": 15 * (sessions.cumcount() + 1),
-        "day_of_week": candles.time.dt.dayofweek + 1,
+        "day_of_week": candles.time.dt.day_of_week + 1,
         "previous_day": get_previous_prices(candles),
         "previous_week": get_previous_prices(candles, "W"),
         "previous_month": get_previous_prices(candles, "M"),
