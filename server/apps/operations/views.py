@@ -29,6 +29,9 @@ class LivenessView(PublicAPIView):
 
 
 class ReadinessView(PublicAPIView):
+    # A 429, or a second wait for an unresponsive Redis, would make the load balancer remove every process.
+    throttle_classes = []
+
     @extend_schema(responses=REPORT_RESPONSES)
     def get(self, request: Request) -> Response:
         """For a load balancer: fails only without PostgreSQL, because traders can cancel orders without the rest."""

@@ -71,6 +71,12 @@ def test_process_is_ready_without_redis(anonymous_client, redis_outage):
     assert (response.status_code, response.data["is_redis_reachable"]) == (200, False)
 
 
+def test_readiness_probe_is_not_throttled(anonymous_client, settings):
+    settings.ANONYMOUS_REQUEST_RATE = "1/minute"
+
+    assert [anonymous_client.get("/health/ready").status_code for _ in range(2)] == [200, 200]
+
+
 def test_process_is_not_ready_without_the_database(anonymous_client, database_outage):
     response = anonymous_client.get("/health/ready")
 
