@@ -63,6 +63,11 @@ def revoke_session(session: DeviceSession) -> None:
     session.delete()
 
 
+def revoke_user_sessions(user: User) -> None:
+    for session in user.device_sessions.all():
+        revoke_session(session)
+
+
 def issue_tokens(session: DeviceSession, *, generation: int, is_new_user: bool = False) -> SessionTokens:
     refresh_token = RefreshToken()
     refresh_token[SESSION_ID_CLAIM] = str(session.id)

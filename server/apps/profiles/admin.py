@@ -2,9 +2,11 @@ from collections.abc import Iterable
 from typing import Any
 
 from django.contrib import admin
+from django.forms import ModelForm
 from django.http import HttpRequest
 
 from apps.accounts.models import User
+from apps.accounts.sessions import revoke_user_sessions
 from apps.plans.services import get_plan
 from apps.profiles.deletion import delete_account, select_blocking_orders
 
@@ -37,6 +39,11 @@ class UserAdmin(admin.ModelAdmin):
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
+
+    def save_model(self, request: HttpRequest, obj: User, form: ModelForm, change: bool) -> None:
+        super().save_model(request, obj, form, change)
+        if not obj.is_active:
+            revoke_user_sessions(obj)
 
     def get_deleted_objects(
         self, objs: Iterable[User], request: HttpRequest

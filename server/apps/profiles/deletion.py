@@ -4,7 +4,7 @@ from django.db.models import QuerySet
 
 from apps.accounts.models import EmailCode, User
 from apps.accounts.services import lock_user
-from apps.accounts.sessions import revoke_session
+from apps.accounts.sessions import revoke_user_sessions
 from apps.brokers.services import end_broker_session
 from apps.orders.errors import WorkingOrdersError
 from apps.orders.models import IS_WORKING, Order
@@ -26,8 +26,7 @@ def delete_account(user: User) -> None:
         if select_blocking_orders(user).exists():
             raise WorkingOrdersError(WORKING_ORDERS_MESSAGE)
         links = list(user.broker_links.all())
-        for session in user.device_sessions.all():
-            revoke_session(session)
+        revoke_user_sessions(user)
         EmailCode.objects.filter(email=user.email).delete()
         # The admin's log names a user by email address.
         LogEntry.objects.filter(object_id=str(user.id)).update(object_repr="Deleted account")

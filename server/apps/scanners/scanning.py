@@ -6,6 +6,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass, field
 from typing import Any
 
+import numpy as np
+
 from apps.market.calendars import get_calendars
 from apps.market.candles.reading import CandlesByTimeframe
 from apps.market.futures import resolve_contracts
@@ -14,7 +16,6 @@ from apps.market.quotes import Quote, get_quotes
 from apps.scanners.candles import load_scan_candles
 from apps.scanners.models import Scanner, SkipReason
 from apps.scanners.universes import select_members
-from engine.backtest.signals import has_undefined_operand
 from engine.calendar import TradingCalendar
 from engine.conditions import ConditionGroup, Evaluator, Operand, get_warm_up_counts, list_operands, parse_group
 from engine.timeframes import Timeframe
@@ -89,6 +90,10 @@ def scan_exchange(
 
 def is_history_short(history: CandlesByTimeframe, candle_counts: Mapping[Timeframe, int]) -> bool:
     return any(len(history[timeframe]) < candle_count for timeframe, candle_count in candle_counts.items())
+
+
+def has_undefined_operand(evaluator: Evaluator, group: ConditionGroup) -> bool:
+    return any(np.isnan(evaluator.compute_operand(operand)).all() for operand in list_operands(group))
 
 
 def build_match(

@@ -25,7 +25,7 @@ def run_live_scanner(scanner_id: str) -> None:
 
 @shared_task
 def delete_old_runs() -> None:
-    """Delete the runs that are older than `SCAN_RUN_RETENTION_DAYS`, except each scanner's latest."""
+    """Delete the runs that are older than `SCAN_RUN_RETENTION_DAY_COUNT`, except each scanner's latest."""
     later_runs = ScanRun.objects.filter(scanner=OuterRef("scanner"), created_at__gt=OuterRef("created_at"))
-    cutoff = timezone.now() - timedelta(days=settings.SCAN_RUN_RETENTION_DAYS)
+    cutoff = timezone.now() - timedelta(days=settings.SCAN_RUN_RETENTION_DAY_COUNT)
     ScanRun.objects.filter(Exists(later_runs), created_at__lt=cutoff).delete()

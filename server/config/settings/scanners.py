@@ -3,7 +3,7 @@ from celery.schedules import crontab
 from config.settings.environment import env
 
 # Older runs are deleted, except each scanner's latest.
-SCAN_RUN_RETENTION_DAYS = env.int("SCAN_RUN_RETENTION_DAYS", default=30)
+SCAN_RUN_RETENTION_DAY_COUNT = env.int("SCAN_RUN_RETENTION_DAY_COUNT", default=30)
 MAX_LIVE_SCANNERS_PER_USER = env.int("MAX_LIVE_SCANNERS_PER_USER", default=20)
 
 SCANNERS_BEAT_SCHEDULE: dict[str, dict[str, object]] = {

@@ -9,7 +9,7 @@ from engine.arrays import BoolArray
 from engine.backtest.simulation import SimulationData
 from engine.calendar import TradingCalendar
 from engine.candles import Candles
-from engine.conditions import Condition, ConditionGroup, Evaluator, Logic, list_operands
+from engine.conditions import Condition, ConditionGroup, Evaluator, Logic
 from engine.rules import StrategyRules
 from engine.sessions import index_sessions
 from engine.timeframes import Timeframe
@@ -82,7 +82,3 @@ def count_undefined_candles(evaluator: Evaluator, item: Condition | ConditionGro
         return max(counts, default=0) if item.logic is Logic.AND else min(counts, default=0)
     is_undefined = np.any([np.isnan(evaluator.compute_operand(operand)) for operand in item.operands], axis=0)
     return int(np.append(is_undefined, False).argmin())
-
-
-def has_undefined_operand(evaluator: Evaluator, group: ConditionGroup) -> bool:
-    return any(np.isnan(evaluator.compute_operand(operand)).all() for operand in list_operands(group))

@@ -88,3 +88,9 @@ def test_admin_log_keeps_no_address_of_a_deleted_account(operator_client, other_
     operator_client.post(get_admin_url(User, "delete", other_user.id), {"post": "yes"})
 
     assert [entry.object_repr for entry in LogEntry.objects.all()] == ["Deleted account"] * 2
+
+
+def test_switching_an_account_off_revokes_its_sessions(operator_client, user):
+    operator_client.post(get_admin_url(User, "change", user.id), PAID_PLAN_FORM | {"is_active": ""})
+
+    assert not user.device_sessions.exists()

@@ -169,13 +169,21 @@ def test_exhausted_quota_notifies_once_and_resumes_the_next_day(user, run_beat):
     assert list_run_times(scanner) == ["09:30"]
 
 
-def test_run_without_the_latest_prices_costs_no_quota_and_warns_once(user, run_beat):
+def test_run_without_the_latest_prices_costs_no_quota(user, run_beat):
     create_stock(closes=[101] * 50)
     scanner = create_live_scanner(user)
 
-    run_beat("10:15", "10:17", "10:19", "10:30", "10:32")
+    run_beat("10:15")
 
     assert (scanner.runs.count(), get_used_quota(user)) == (0, 0)
+
+
+def test_repeated_failures_warn_once(user, run_beat):
+    create_stock(closes=[101] * 50)
+    create_live_scanner(user)
+
+    run_beat("10:15", "10:17", "10:19", "10:30", "10:32")
+
     assert list_notification_values("title") == ["Above 100 could not run"]
 
 

@@ -97,10 +97,15 @@ def test_edited_list_applies_to_its_scanners(user, api_client):
     assert api_client.get(f"/scanners/{scanner.id}").json()["universe_name"] == "Energy"
 
 
-def test_list_is_deleted_only_when_no_scanner_uses_it(user, api_client):
+def test_list_that_a_scanner_uses_cannot_be_deleted(user, api_client):
     scanner = create_scanner(user, universe=create_list_universe(user, SYMBOLS))
-    path = f"/saved-lists/{scanner.saved_list_id}"
 
-    assert api_client.delete(path).json()["code"] == "saved_list_in_use"
-    api_client.delete(f"/scanners/{scanner.id}")
-    assert api_client.delete(path).status_code == 204
+    assert api_client.delete(f"/saved-lists/{scanner.saved_list_id}").json()["code"] == "saved_list_in_use"
+
+
+def test_unused_list_is_deleted(user, api_client):
+    universe = create_list_universe(user, SYMBOLS)
+
+    api_client.delete(f"/saved-lists/{universe['value']}")
+
+    assert not user.saved_lists.exists()

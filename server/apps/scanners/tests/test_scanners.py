@@ -113,7 +113,7 @@ def test_another_users_list_cannot_be_scanned(other_user, api_client):
 
 
 def test_retention_deletes_old_runs_except_each_scanners_latest(user, time_machine, settings):
-    settings.SCAN_RUN_RETENTION_DAYS = 2
+    settings.SCAN_RUN_RETENTION_DAY_COUNT = 2
     active_scanner, unused_scanner = create_scanner(user), create_scanner(user)
     run_scanner(user, active_scanner.id)
     retained_runs = {run_scanner(user, unused_scanner.id)}
