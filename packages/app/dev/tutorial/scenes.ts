@@ -54,11 +54,16 @@ export async function recordPaperTrade(page: Page, { startChapter, showCaption, 
   await returnToTab(page, 'Strategies');
   await pressButton(page, /^EMA crossover/);
   await pressButton(page, 'Edit');
+  // An intraday position would show the square-off time of the sandbox's 24-hour session.
+  await page.getByRole('radio', { name: 'Overnight' }).click();
   // On the template's own time frame, the next scene would wait 15 minutes for its alert.
   await selectOption(page, 'Time frame', '1m');
-  await pressButton(page, 'Save');
+  const timeframeField = page.getByRole('combobox', { name: 'Time frame', exact: true });
+  await timeframeField.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await showCaption('Tap Edit to try other stocks, time frames or rules.', timeframeField);
+  await tapElement(getButton(page, 'Save'));
   await showCaption(
-    'Adjust the rules, then paper trade on live prices. It needs no money and no broker.',
+    'Then paper trade on live prices. It needs no money and no broker.',
     getButton(page, 'Paper Trade'),
   );
   await tapElement(getButton(page, 'Paper Trade'));
