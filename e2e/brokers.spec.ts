@@ -11,14 +11,20 @@ import {
 } from './support';
 import { createBrokerAccount, linkBrokerAccount, scriptBrokerAccount, submitBrokerLogin } from './support/brokers';
 
-test('a user who signs in by email links a broker, and can unlink it', async ({ page }) => {
+test('a user who signs in by email links a broker', async ({ page }) => {
   await page.goto('/');
   await signInWithEmail(page, createEmailAddress());
   await pressButton(page, 'Link Upstox');
   await submitBrokerLogin(page, createBrokerAccount('upstox'));
   await expect(getVisibleText(page, 'Upstox is linked.')).toBeVisible();
+});
 
+test('a user unlinks a broker', async ({ page, api, openApp }) => {
+  await linkBrokerAccount(api, createBrokerAccount('upstox'));
+  await openApp();
+  await page.getByRole('tab').first().waitFor();
   await openDeepLink(page, 'niyam://brokers');
+
   await pressButton(page, 'Unlink Upstox');
   await pressButton(page, 'Unlink');
 

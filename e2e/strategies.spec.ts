@@ -41,7 +41,7 @@ test.describe('the library', () => {
     await openTab(page, 'Analysis');
 
     await expect(page.getByRole('img', { name: 'Drawdown curve' })).toBeVisible();
-    await expect(getVisibleText(page, 'Last 30%')).toBeVisible();
+    await expect(getVisibleText(page, /^Last 30%$/)).toBeVisible();
   });
 });
 

@@ -44,11 +44,14 @@ async function getCandlePathLength(page: Page): Promise<number> {
   return (await page.getByTestId('chart-risingCandles').getAttribute('d'))?.length ?? 0;
 }
 
-test('changes the time frame and remembers the instrument', async ({ page }) => {
+test('changes the time frame', async ({ page }) => {
   await page.getByRole('tab', { name: /^5m/ }).click();
   await expect(page.getByText(/Rated on the last closed 5m candle/)).toBeVisible();
+});
 
+test('remembers the instrument', async ({ page }) => {
   await pressButton(page, 'Back');
+
   await expect(page.getByRole('group', { name: 'Recent instruments' })).toContainText('M&M');
 });
 

@@ -1,6 +1,7 @@
 import type { Schemas } from './types';
 
 import { useQuery } from '@tanstack/react-query';
+import dayjs from 'dayjs';
 
 import { useApi } from './hooks';
 import { PERSISTED_QUERY } from './queryPersistence';
@@ -12,6 +13,10 @@ export const BACKTEST_LISTS_KEY = ['backtests', 'lists'] as const;
 
 export function isBacktestUnfinished({ status }: Pick<Schemas['Backtest'], 'status'>): boolean {
   return status === 'queued' || status === 'running';
+}
+
+export function isBacktestOutdated(backtest: Schemas['Backtest'], strategy: Schemas['Strategy']): boolean {
+  return dayjs(strategy.updated_at).isAfter(backtest.created_at);
 }
 
 /** Progress arrives over the WebSocket. Polling covers a lost message. */

@@ -10,7 +10,7 @@ type PartnerBroker = Schemas['PartnerBroker'];
 const SEGMENT_NAMES: Record<PartnerBroker['segments'][number], string> = {
   equity: 'Stocks',
   currency_fut: 'Currency',
-  commodity_fut: 'MCX',
+  commodity_fut: 'Commodity',
 };
 
 interface BrokerRowProps {

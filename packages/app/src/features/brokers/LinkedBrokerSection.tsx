@@ -46,7 +46,7 @@ export function LinkedBrokerSection({ partner, link }: LinkedBrokerSectionProps)
     <BrokerRow partner={partner}>
       <Column gap="md">
         <Row isWrapping>
-          {isActive ? <Badge label="Active" color="gain" /> : <Badge label="Expired" color="warning" />}
+          {isActive ? <Badge label="Active" color="accent" /> : <Badge label="Expired" color="warning" />}
           <Text variant="caption">
             {isActive ? `until ${formatDateTime(link.token_expires_at)}` : 'Log in to trade today'}
           </Text>

@@ -72,5 +72,11 @@ function EmptyPortfolio({ query: { data: portfolios = [] }, section }: BrokerPos
       />
     );
   }
-  return <EmptyState icon={faBriefcase} {...EMPTY_STATE_BY_SECTION[section]} />;
+  return (
+    <EmptyState
+      icon={faBriefcase}
+      {...EMPTY_STATE_BY_SECTION[section]}
+      action={{ label: 'Find an instrument', onPress: () => navigation.navigate('Home', { screen: 'Technicals' }) }}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import type { Schemas } from '../../api';
 import type { QueryState } from '../../ui';
 
 import { faFlask } from '@fortawesome/free-solid-svg-icons/faFlask';
+import { useNavigation } from '@react-navigation/native';
 
 import { PnlSummary } from '../../editors/trading/PnlSummary';
 import { usePaperExit } from '../../editors/trading/usePaperExit';
@@ -15,6 +16,7 @@ interface PaperPositionListProps {
 }
 
 export function PaperPositionList({ query }: PaperPositionListProps) {
+  const navigation = useNavigation();
   return (
     <QueryList
       query={query}
@@ -27,6 +29,7 @@ export function PaperPositionList({ query }: PaperPositionListProps) {
           icon={faFlask}
           title="No paper positions"
           message="Open a strategy and tap Paper Trade to run it without real money."
+          action={{ label: 'Open my strategies', onPress: () => navigation.navigate('Home', { screen: 'Strategies' }) }}
         />
       }
     />

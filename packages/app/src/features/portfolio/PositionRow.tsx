@@ -41,19 +41,19 @@ export function PositionRow({ position, brokerName, exitButton }: PositionRowPro
       }
     >
       <Column gap="xs">
-        <Row justify="space-between" isWrapping>
+        <Row justify="space-between" rowGap="none" isWrapping>
           <Text variant="heading" color={quantity === 0 ? 'textMuted' : undefined}>
             {symbol}
           </Text>
           <SignedText variant="heading" value={pnl} />
         </Row>
-        <Row justify="space-between" isWrapping>
+        <Row justify="space-between" rowGap="none" isWrapping>
           <Text variant="caption" color="text">
             {describeSize(position)}
           </Text>
           {cost > 0 && <SignedText variant="caption" value={(pnl / cost) * 100} format={formatPercent} />}
         </Row>
-        <Row justify="space-between" isWrapping>
+        <Row justify="space-between" rowGap="none" isWrapping>
           <Row>
             {!brokerName && <Badge label="Paper" color="warning" />}
             <Text variant="caption">{account}</Text>

@@ -89,6 +89,17 @@ test('offers no backtest for an incomplete draft', async () => {
   expect(screen.queryByRole('button', { name: /backtest/i })).toBeNull();
 });
 
+test('opens an instrument on the time frame of the strategy', async () => {
+  const { navigation } = await openDetail();
+
+  await pressButton('RELIANCE');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'InstrumentTechnicals',
+    params: { symbol: 'RELIANCE', timeframe: '5m' },
+  });
+});
+
 test('opens the last backtest', async () => {
   const backtest = buildBacktest();
   const { navigation } = await openDetail({}, [backtest]);

@@ -6,7 +6,7 @@ import { faChartLine } from '@fortawesome/free-solid-svg-icons/faChartLine';
 import { StyleSheet } from 'react-native';
 
 import { createPreferenceHook } from '../../state/preferences';
-import { ChipGroup, EmptyState, QueryList, Row, SPACING, Text } from '../../ui';
+import { ChipGroup, Column, EmptyState, QueryList, Row, SPACING, Text } from '../../ui';
 import { ORDER_OPTIONS, sortOverviewRows } from './overviewOrder';
 import { OverviewRow } from './OverviewRow';
 import { useOverview } from './queries';
@@ -42,6 +42,13 @@ export function OverviewList({ segment, onSelect }: OverviewListProps) {
       keyExtractor={({ instrument }) => instrument.symbol}
       renderItem={({ item }) => <OverviewRow row={item} onPress={() => onSelect(item.instrument)} />}
       ListHeaderComponent={header}
+      ListFooterComponent={
+        segment === 'equity' && firstQuotedRow ? (
+          <Column isPadded>
+            <Text variant="caption">These are the leading stocks. Search above for any other.</Text>
+          </Column>
+        ) : undefined
+      }
       ListEmptyComponent={
         <EmptyState icon={faChartLine} title="No instruments here yet" message="Try another market, or search above." />
       }
@@ -52,8 +59,8 @@ export function OverviewList({ segment, onSelect }: OverviewListProps) {
 function OverviewHeader(props: QuotedInstrument) {
   const quote = useLatestQuote(props);
   return (
-    <Row justify="space-between" isWrapping style={styles.header}>
-      <Text variant="label">{`${props.instrument.is_dynamic ? 'Futures' : 'Leading stocks'} · Daily signal`}</Text>
+    <Row justify="space-between" rowGap="xs" isWrapping style={styles.header}>
+      <Text variant="label">Daily signal · 30-day trend</Text>
       <Row>{quote && <QuoteStatus quote={quote} />}</Row>
     </Row>
   );

@@ -63,5 +63,5 @@ function RowPrice(props: QuotedInstrument) {
 }
 
 const styles = StyleSheet.create({
-  price: { minWidth: 76 },
+  price: { minWidth: 84 },
 });

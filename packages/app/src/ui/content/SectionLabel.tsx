@@ -15,7 +15,7 @@ interface SectionLabelProps {
 
 export function SectionLabel({ children, trailing, isFlush }: SectionLabelProps) {
   return (
-    <Row justify="space-between" style={!isFlush && styles.padded}>
+    <Row justify="space-between" rowGap="none" isWrapping style={!isFlush && styles.padded}>
       <Text variant="label" role="heading">
         {children}
       </Text>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Text, TextSlot } from './Text';
 
 export interface Stat {
@@ -18,10 +19,11 @@ interface StatGridProps {
 }
 
 export function StatGrid({ stats, columnCount = 3, isFlush }: StatGridProps) {
+  const fittingColumnCount = useIsLargeText() ? Math.min(columnCount, 2) : columnCount;
   return (
     <View style={[styles.grid, !isFlush && styles.padded]}>
       {stats.map(({ label, value }) => (
-        <View key={label} accessible style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
+        <View key={label} accessible style={[styles.cell, { width: `${Math.floor(100 / fittingColumnCount)}%` }]}>
           <Text variant="caption">{label}</Text>
           <TextSlot variant="strong">{value}</TextSlot>
         </View>

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { Text } from '../content/Text';
 import { createThemedStyles, HAIRLINE_WIDTH, SPACING } from '../theme';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Touchable } from './Touchable';
 
 /** Switches between the views of one screen. */
 export function Tabs<Value extends OptionValue>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="tablist" aria-label={label} style={styles.list}>
       {options.map((option) => (
@@ -17,7 +19,7 @@ export function Tabs<Value extends OptionValue>({ label, options, value, onChang
           role="tab"
           aria-selected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.tab, option.value === value && styles.selectedTab]}
+          style={[styles.tab, !isLargeText && styles.equalTab, option.value === value && styles.selectedTab]}
         >
           <Text variant="strong" color={option.value === value ? 'accent' : 'textMuted'} align="center">
             {option.label}
@@ -31,11 +33,13 @@ export function Tabs<Value extends OptionValue>({ label, options, value, onChang
 const useStyles = createThemedStyles((colors) => ({
   list: { flexDirection: 'row', borderBottomWidth: HAIRLINE_WIDTH, borderBottomColor: colors.divider },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
+  equalTab: { flexBasis: 0 },
   selectedTab: { borderBottomColor: colors.accent },
 }));

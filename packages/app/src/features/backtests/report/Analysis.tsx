@@ -1,11 +1,12 @@
 import type { Schemas } from '../../../api';
 
-import { Column, formatCount, NO_VALUE, SectionLabel, SignedText, StatGrid, Text } from '../../../ui';
+import { Column, formatCount, NO_VALUE, SignedText, StatGrid, Text } from '../../../ui';
 import { formatProfitFactor } from '../formatting';
 import { BuyAndHoldComparison } from './BuyAndHoldComparison';
 import { Costs } from './Costs';
 import { ExitReasons } from './ExitReasons';
 import { PeriodComparison } from './PeriodComparison';
+import { Section } from './Section';
 
 export interface AnalysisProps {
   backtest: Schemas['Backtest'];
@@ -35,9 +36,12 @@ export function Analysis({ backtest, summary, breakdown }: AnalysisProps) {
 function WinsAndLosses({ summary }: Pick<AnalysisProps, 'summary'>) {
   const renderAmount = (amount: number | null) => (amount === null ? NO_VALUE : <SignedText value={amount} />);
   return (
-    <>
-      <SectionLabel trailing={`Profit factor ${formatProfitFactor(summary)}`}>Wins and losses</SectionLabel>
+    <Section
+      title="Wins and losses"
+      note="Profit factor is all the wins divided by all the losses. Below 1, the strategy lost money."
+    >
       <StatGrid
+        isFlush
         columnCount={2}
         stats={[
           { label: 'Average win', value: renderAmount(summary.average_win) },
@@ -46,8 +50,9 @@ function WinsAndLosses({ summary }: Pick<AnalysisProps, 'summary'>) {
           { label: 'Max loss', value: renderAmount(summary.max_loss) },
           { label: 'Longest winning streak', value: formatCount(summary.longest_winning_streak, 'trade') },
           { label: 'Longest losing streak', value: formatCount(summary.longest_losing_streak, 'trade') },
+          { label: 'Profit factor', value: formatProfitFactor(summary) },
         ]}
       />
-    </>
+    </Section>
   );
 }

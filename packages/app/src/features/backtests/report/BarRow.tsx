@@ -12,7 +12,7 @@ interface BarRowProps {
 export function BarRow({ label, pnl, fraction, color }: BarRowProps) {
   return (
     <Column gap="xs">
-      <Row accessible justify="space-between">
+      <Row accessible justify="space-between" rowGap="none" isWrapping>
         <Text>{label}</Text>
         <SignedText value={pnl} />
       </Row>

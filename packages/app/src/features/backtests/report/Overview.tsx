@@ -52,9 +52,14 @@ export function Overview({ summary, drawdownSymbol, children }: OverviewProps) {
           {
             label: 'Max drawdown',
             value: (
-              <Text variant="strong">
-                {formatPercent(summary.max_drawdown_pct)} <Text variant="caption">{drawdownSymbol}</Text>
-              </Text>
+              <>
+                <Text variant="strong">{formatPercent(summary.max_drawdown_pct)}</Text>
+                {drawdownSymbol && (
+                  <Text variant="caption" numberOfLines={1}>
+                    in {drawdownSymbol}
+                  </Text>
+                )}
+              </>
             ),
           },
         ]}
@@ -67,7 +72,7 @@ export function Overview({ summary, drawdownSymbol, children }: OverviewProps) {
 }
 
 function getWarnings(summary: Schemas['BacktestSummary']): string[] {
-  const { trade_count, skipped_entry_count, has_too_few_trades, max_leverage } = summary;
+  const { trade_count, skipped_entry_count, has_too_few_trades, max_leverage, max_drawdown_pct } = summary;
   const warnings = [];
   if (trade_count === 0 && skipped_entry_count === 0) {
     warnings.push('The strategy never entered. Try a longer period or looser entry conditions.');
@@ -81,6 +86,9 @@ function getWarnings(summary: Schemas['BacktestSummary']): string[] {
   }
   if (max_leverage >= MIN_REPORTED_LEVERAGE) {
     warnings.push(`Positions reached ${formatNumber(max_leverage, 1)} times the capital, so this return needs margin.`);
+  }
+  if (max_drawdown_pct >= 100) {
+    warnings.push('A drawdown of 100% or more means that the capital ran out. Lower the position size.');
   }
   return warnings;
 }

@@ -1,53 +1,50 @@
+import type { ReactNode } from 'react';
 import type { Schemas } from '../../../api';
 
-import {
-  Column,
-  createThemedStyles,
-  formatDate,
-  formatNumber,
-  KeyValueRow,
-  RADIUS,
-  Row,
-  SignedText,
-  SPACING,
-  Text,
-} from '../../../ui';
-import { formatProfitFactor, formatWinRate } from '../formatting';
+import { Column, formatDate, formatNumber, Row, SignedText, Text, TextSlot } from '../../../ui';
+import { formatProfitFactor, formatShortMoney, formatWinRate } from '../formatting';
 import { Section } from './Section';
+
+type Period = Schemas['BacktestPeriod'];
 
 const PERIOD_TITLES = ['First 70%', 'Last 30%'];
 
 interface PeriodComparisonProps {
-  periods: Schemas['BacktestPeriod'][];
+  periods: Period[];
 }
 
 export function PeriodComparison({ periods }: PeriodComparisonProps) {
-  const styles = useStyles();
+  const renderRow = (label: string, renderCell: (metrics: Period['metrics'], index: number) => ReactNode) => (
+    <Row accessible>
+      <Column isFlexible>
+        <Text color="textMuted">{label}</Text>
+      </Column>
+      {periods.map(({ metrics }, index) => (
+        <Column key={index} isFlexible align="flex-end">
+          <TextSlot variant="strong">{renderCell(metrics, index)}</TextSlot>
+        </Column>
+      ))}
+    </Row>
+  );
+
   return (
-    <Section title="Did it hold up?" note="A strategy that works in only one part of the period may have been lucky.">
-      <Row align="stretch">
-        {periods.map(({ start_time, end_time, metrics }, index) => (
-          <Column key={PERIOD_TITLES[index]} accessible isFlexible gap="xs" style={styles.period}>
-            <Text variant="strong">{PERIOD_TITLES[index]}</Text>
-            <Text variant="caption">
-              {index === 0 ? `Until ${formatDate(end_time)}` : `From ${formatDate(start_time)}`}
-            </Text>
-            <SignedText variant="title" value={metrics.pnl} />
-            <KeyValueRow isFlush label="Trades" value={formatNumber(metrics.trade_count)} />
-            <KeyValueRow isFlush label="Win rate" value={formatWinRate(metrics)} />
-            <KeyValueRow isFlush label="Profit factor" value={formatProfitFactor(metrics)} />
-            {metrics.has_too_few_trades && (
-              <Text variant="caption" color="warning">
-                Too few to judge
-              </Text>
-            )}
-          </Column>
-        ))}
-      </Row>
+    <Section
+      title="Did it hold up?"
+      note={`The last 30% starts on ${formatDate(periods[1].start_time)}. A strategy that works in only one part may have been lucky.`}
+    >
+      {renderRow('Period', (_, index) => PERIOD_TITLES[index])}
+      {renderRow('Net P&L', ({ pnl }) => (
+        <SignedText value={pnl} format={formatShortMoney} />
+      ))}
+      {renderRow('Trades', ({ trade_count, has_too_few_trades }) =>
+        has_too_few_trades ? (
+          <Text variant="strong" color="warning" align="right">{`${trade_count}, too few`}</Text>
+        ) : (
+          formatNumber(trade_count)
+        ),
+      )}
+      {renderRow('Win rate', formatWinRate)}
+      {renderRow('Profit factor', formatProfitFactor)}
     </Section>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  period: { padding: SPACING.md, borderRadius: RADIUS.input, backgroundColor: colors.surface },
-}));

@@ -1,35 +1,31 @@
 import type { ScreenProps } from '../../../ui';
 
 import { isBacktestUnfinished } from '../../../api/backtests';
-import { Button, EqualColumns, QueryView, Screen } from '../../../ui';
+import { QueryView, Screen } from '../../../ui';
 import { HistoryButton } from '../HistoryButton';
 import { useBacktest } from '../queries';
 import { getSetupParams } from '../setup/settings';
 import { FailureView } from './FailureView';
 import { ProgressView } from './ProgressView';
+import { ResultActions } from './ResultActions';
 import { ResultList } from './ResultList';
 
 export function BacktestResultScreen({ route, navigation }: ScreenProps<'BacktestResult'>) {
   const query = useBacktest(route.params.backtestId);
   const backtest = query.data;
-  const openSetup = () => backtest && navigation.push('BacktestSetup', getSetupParams(backtest));
 
   return (
     <Screen
       title="Backtest result"
-      subtitle={backtest && `${backtest.strategy_name} · ${backtest.timeframe}`}
+      subtitle={backtest && `${backtest.timeframe} · ${backtest.strategy_name}`}
       headerRight={backtest && <HistoryButton strategyId={backtest.strategy_id} />}
       layout="fixed"
       footer={
         backtest?.summary && (
-          <EqualColumns>
-            <Button
-              variant="secondary"
-              label="Edit strategy"
-              onPress={() => navigation.navigate('StrategyBuilder', { strategyId: backtest.strategy_id })}
-            />
-            <Button variant="secondary" label="Backtest again" requiresConnection onPress={openSetup} />
-          </EqualColumns>
+          <ResultActions
+            backtest={backtest}
+            onRerun={() => navigation.push('BacktestSetup', getSetupParams(backtest))}
+          />
         )
       }
     >

@@ -33,7 +33,7 @@ export function InstrumentRow({ row, combinedSummary }: InstrumentRowProps) {
   return (
     <ListRow
       title={
-        <Row justify="space-between">
+        <Row justify="space-between" rowGap="none" isWrapping>
           <Text variant="heading">{symbol}</Text>
           <SignedText variant="heading" value={summary.pnl} />
         </Row>

@@ -7,6 +7,7 @@ import {
   buildBacktest,
   buildBacktestRow,
   buildBacktestSummary,
+  buildStrategy,
   createFakeServices,
   pressButton,
   renderApp,
@@ -22,12 +23,13 @@ const ROWS = [
   buildBacktestRow('SBIN', { summary: buildBacktestSummary({ pnl: 10, win_rate_pct: 40 }) }),
 ];
 
-async function renderResult(fields: Partial<BacktestDetail> = {}) {
+async function renderResult(fields: Partial<BacktestDetail> = {}, strategy = buildStrategy()) {
   const services = createFakeServices();
+  services.transport.respond('GET /strategies/{strategy_id}', strategy);
   services.transport.respond(DETAIL_ROUTE, buildBacktest(fields));
-  await renderApp({ services, route: ['BacktestResult', { backtestId: 'backtest-1' }] });
-  await screen.findByText('RSI recovery · 5m');
-  return services.transport;
+  const { navigation } = await renderApp({ services, route: ['BacktestResult', { backtestId: 'backtest-1' }] });
+  await screen.findByText('5m · RSI recovery');
+  return { navigation, transport: services.transport };
 }
 
 function expectRowOrder(expectedSymbols: string[]) {
@@ -40,7 +42,7 @@ describe('a running backtest', () => {
   const results = ['INFY', 'SBIN'].map((symbol) => buildBacktestRow(symbol, { status: 'pending', summary: null }));
 
   test('counts each finished instrument', async () => {
-    const transport = await renderResult({ ...WITHOUT_REPORT, status: 'queued', results });
+    const { transport } = await renderResult({ ...WITHOUT_REPORT, status: 'queued', results });
 
     await act(() => transport.sendMessage({ ...progress, status: 'running' }));
 
@@ -48,7 +50,7 @@ describe('a running backtest', () => {
   });
 
   test('shows the result after the last message', async () => {
-    const transport = await renderResult({ ...WITHOUT_REPORT, status: 'running', results });
+    const { transport } = await renderResult({ ...WITHOUT_REPORT, status: 'running', results });
     transport.respond(DETAIL_ROUTE, buildBacktest());
 
     await act(() => transport.sendMessage({ ...progress, status: 'done' }));
@@ -59,7 +61,7 @@ describe('a running backtest', () => {
 
 describe('a failed backtest', () => {
   test('is replaced by the new one after Retry', async () => {
-    const transport = await renderResult({ ...WITHOUT_REPORT, status: 'failed', failure_reason: 'error' });
+    const { transport } = await renderResult({ ...WITHOUT_REPORT, status: 'failed', failure_reason: 'error' });
     transport.respond('POST /backtests/{backtest_id}/retry', buildBacktest({ id: 'backtest-2' }));
     transport.respond(DETAIL_ROUTE, buildBacktest({ id: 'backtest-2' }));
 
@@ -87,6 +89,7 @@ describe('the summary', () => {
     [{ trade_count: 0 }, /^The strategy never entered/],
     [{ skipped_entry_count: 2 }, /^2 entries were skipped/],
     [{ max_leverage: 4.5 }, /4\.5 times the capital/],
+    [{ max_drawdown_pct: 100 }, /the capital ran out/],
     [{ warm_up_day_count: 364 }, /up to 364 days/],
   ])('warns of %j', async (fields, expectedText) => {
     await renderResult({ summary: buildBacktestSummary(fields) });
@@ -97,7 +100,24 @@ describe('the summary', () => {
   test('names the instrument with the deepest drawdown', async () => {
     await renderResult({ results: ROWS, summary: buildBacktestSummary({ max_drawdown_pct: 9 }) });
 
-    expect(screen.getByText('9.00% INFY')).toBeOnTheScreen();
+    expect(screen.getByText('in INFY')).toBeOnTheScreen();
+  });
+});
+
+describe('the main action', () => {
+  test('opens paper trading while the strategy is unchanged', async () => {
+    const { navigation } = await renderResult();
+
+    await fireEvent.press(await screen.findByRole('button', { name: 'Paper Trade', disabled: false }));
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Deploy', params: { type: 'paper' } });
+  });
+
+  test('is a rerun after the strategy is edited', async () => {
+    await renderResult({}, buildStrategy({ updated_at: '2026-03-03T10:00:00+05:30' }));
+
+    expect(await screen.findByRole('button', { name: 'Rerun with your edits' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Paper Trade' })).toBeNull();
   });
 });
 
@@ -129,7 +149,7 @@ describe('instrument rows', () => {
 
 test.each([
   ['buy and hold', '+₹700.00'],
-  ['the last 30%', '-₹400.00'],
+  ['the last 30%', '-₹400'],
   ['exit reasons', 'Square-off · 40 trades'],
   ['itemised charges', '₹120.00'],
 ])('the analysis shows %s', async (_section, expectedText) => {

@@ -34,7 +34,7 @@ export function SetupForm({ strategyId, options, initialSettings, onStarted }: S
   return (
     <Screen
       title="New backtest"
-      subtitle={`${options.strategy_name} · ${formatCount(options.instrument_count, 'instrument')}`}
+      subtitle={`${formatCount(options.instrument_count, 'instrument')} · ${options.strategy_name}`}
       headerRight={<HistoryButton strategyId={strategyId} />}
       layout="form"
       footer={

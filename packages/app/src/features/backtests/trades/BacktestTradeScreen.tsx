@@ -29,6 +29,7 @@ export function BacktestTradeScreen({ route, navigation }: ScreenProps<'Backtest
     <Button
       variant="secondary"
       label={label}
+      accessibilityLabel={`${label} trade`}
       isDisabled={number < 1 || number > (report?.trade_count ?? tradeNumber)}
       onPress={() => navigation.setParams({ tradeNumber: number })}
     />
@@ -43,8 +44,8 @@ export function BacktestTradeScreen({ route, navigation }: ScreenProps<'Backtest
       }
       footer={
         <EqualColumns>
-          {renderStepButton('Previous trade', tradeNumber - 1)}
-          {renderStepButton('Next trade', tradeNumber + 1)}
+          {renderStepButton('Previous', tradeNumber - 1)}
+          {renderStepButton('Next', tradeNumber + 1)}
         </EqualColumns>
       }
     >
@@ -73,7 +74,7 @@ function TradeDetails({ report }: TradeDetailsProps) {
   return (
     <>
       <Column isPadded>
-        <Row justify="space-between">
+        <Row justify="space-between" isWrapping>
           <SignedText variant="price" value={trade.pnl} />
           <Badge label={EXIT_REASON_LABELS[trade.exit_reason]} color="text" />
         </Row>

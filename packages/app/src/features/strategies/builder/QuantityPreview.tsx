@@ -19,7 +19,9 @@ export function QuantityPreview() {
   if (!preview?.quantities.length) return null;
 
   const { quantities, zero_quantity_warning: warning } = preview;
-  const largestValue = Math.max(...quantities.map((row) => row.position_value ?? 0));
+  // The position that the margin warning describes must be among the collapsed rows.
+  const rows = [...quantities].sort((first, second) => (second.position_value ?? 0) - (first.position_value ?? 0));
+  const largestValue = rows[0].position_value ?? 0;
   return (
     <Column>
       <SectionLabel isFlush>At the last price</SectionLabel>
@@ -29,7 +31,7 @@ export function QuantityPreview() {
           A position of {formatCompactMoney(largestValue)} is more than your capital, so it needs margin.
         </Text>
       )}
-      {quantities.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((row) => (
+      {rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map((row) => (
         <QuantityRow key={row.instrument.symbol} {...row} />
       ))}
       {quantities.length > COLLAPSED_ROW_COUNT && (
@@ -46,7 +48,7 @@ export function QuantityPreview() {
 function QuantityRow({ instrument, last_price, quantity, position_value }: Schemas['QuantityPreview']) {
   const hasPrice = last_price !== null && quantity !== null && position_value !== null;
   return (
-    <Row accessible justify="space-between">
+    <Row accessible justify="space-between" rowGap="none" isWrapping>
       <Text>
         <Text variant="strong">{instrument.symbol}</Text>
         {hasPrice && <Text variant="caption"> {formatPrice(last_price, instrument.segment)}</Text>}

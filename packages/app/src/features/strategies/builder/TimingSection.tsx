@@ -78,5 +78,5 @@ function OptionalTimeField({ name, ...props }: OptionalTimeFieldProps) {
 
 function describeSquareOffs(squareOffs: Schemas['SquareOffPreview'][] = []): string {
   const times = squareOffs.map(({ time, exchange }) => `at ${time} IST on ${exchange}`);
-  return `Positions are squared off ${times.join(' and ') || 'before the close'}.`;
+  return `Positions are squared off ${times.join(', ') || 'before the close'}.`;
 }

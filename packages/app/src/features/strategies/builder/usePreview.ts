@@ -31,27 +31,17 @@ export function usePreview() {
   };
 }
 
-function buildPreviewRequest(values: StrategyValues) {
-  const {
-    instruments,
-    timeframe,
-    holding_mode,
-    square_off_time,
-    stop_loss_pct,
-    sizing,
-    sizing_value,
-    quantity,
-    capital,
-  } = clearHiddenSettings(values);
+function buildPreviewRequest(formValues: StrategyValues) {
+  const values = clearHiddenSettings(formValues);
   return {
-    instruments,
-    timeframe,
-    holding_mode,
-    square_off_time,
-    stop_loss_pct,
-    sizing,
-    sizing_value,
-    quantity,
-    capital,
+    instruments: values.instruments,
+    timeframe: values.timeframe,
+    holding_mode: values.holding_mode,
+    square_off_time: values.square_off_time,
+    stop_loss_pct: values.stop_loss_pct,
+    sizing: values.sizing,
+    sizing_value: values.sizing_value,
+    quantity: values.quantity,
+    capital: values.capital,
   };
 }

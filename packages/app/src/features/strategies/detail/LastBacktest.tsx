@@ -1,9 +1,8 @@
 import type { Strategy } from '../queries';
 
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 
-import { useLatestBacktest } from '../../../api/backtests';
+import { isBacktestOutdated, useLatestBacktest } from '../../../api/backtests';
 import { formatCount, formatDate, formatPercent, ListRow, SignedText, Text } from '../../../ui';
 
 interface LastBacktestProps {
@@ -38,7 +37,7 @@ export function LastBacktest({ strategy }: LastBacktestProps) {
           <SignedText variant="price" value={summary.pnl} />
           <Text>
             {formatCount(summary.trade_count, 'trade')}
-            {summary.win_rate_pct !== null && ` · ${formatPercent(summary.win_rate_pct, 0)} won`} · after charges
+            {summary.win_rate_pct !== null && ` · ${formatPercent(summary.win_rate_pct, 1)} won`} · after charges
           </Text>
         </>
       ) : (
@@ -48,7 +47,7 @@ export function LastBacktest({ strategy }: LastBacktestProps) {
         {formatDate(summary?.first_candle_time ?? backtest.start_date)} to{' '}
         {formatDate(summary?.last_candle_time ?? backtest.end_date)}
       </Text>
-      {dayjs(strategy.updated_at).isAfter(backtest.created_at) && (
+      {isBacktestOutdated(backtest, strategy) && (
         <Text variant="caption" color="warning">
           You edited the strategy after this backtest.
         </Text>

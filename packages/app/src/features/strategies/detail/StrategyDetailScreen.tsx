@@ -10,7 +10,7 @@ import { HeaderActions } from './HeaderActions';
 import { LastBacktest } from './LastBacktest';
 import { RunActions } from './RunActions';
 
-export function StrategyDetailScreen({ route }: ScreenProps<'StrategyDetail'>) {
+export function StrategyDetailScreen({ route, navigation }: ScreenProps<'StrategyDetail'>) {
   const query = useStrategy(route.params.strategyId);
   const FooterActions = query.data?.is_draft ? DraftActions : RunActions;
   return (
@@ -32,10 +32,14 @@ export function StrategyDetailScreen({ route }: ScreenProps<'StrategyDetail'>) {
             {!strategy.is_draft && <LastBacktest strategy={strategy} />}
             <RulesSummary rules={strategy} />
             <SectionLabel trailing={strategy.instruments.length}>Instruments</SectionLabel>
-            <Row isWrapping style={styles.instruments}>
+            <Row rowGap="none" isWrapping style={styles.instruments}>
               {strategy.instruments.length === 0 && <Text color="textMuted">No instrument yet</Text>}
               {strategy.instruments.map((symbol) => (
-                <Chip key={symbol} label={symbol} />
+                <Chip
+                  key={symbol}
+                  label={symbol}
+                  onPress={() => navigation.navigate('InstrumentTechnicals', { symbol, timeframe: strategy.timeframe })}
+                />
               ))}
             </Row>
           </>

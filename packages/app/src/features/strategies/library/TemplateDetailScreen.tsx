@@ -20,12 +20,17 @@ export function TemplateDetailScreen({ navigation, route }: ScreenProps<'Templat
       title="Strategy Library"
       footer={
         query.data && (
-          <Button
-            label="Use"
-            requiresConnection
-            isLoading={copy.isPending}
-            onPress={() => copy.mutate(templateId, { onSuccess: openDraft, onError: showErrorToast })}
-          />
+          <>
+            <Text variant="caption" align="center">
+              You get your own copy. Nothing is traded.
+            </Text>
+            <Button
+              label="Use"
+              requiresConnection
+              isLoading={copy.isPending}
+              onPress={() => copy.mutate(templateId, { onSuccess: openDraft, onError: showErrorToast })}
+            />
+          </>
         )
       }
     >
