@@ -2,7 +2,7 @@ import os
 from typing import Any
 
 from celery import Celery
-from celery.signals import setup_logging, task_postrun, worker_process_init
+from celery.signals import setup_logging, task_postrun, worker_init, worker_process_init
 from django.db import close_old_connections
 
 from config.garbage_collection import tune_garbage_collector
@@ -17,6 +17,15 @@ app.autodiscover_tasks()
 @setup_logging.connect
 def keep_django_logging(**_: Any) -> None:
     """Celery replaces the handlers of the LOGGING setting unless this signal has a receiver."""
+
+
+@worker_init.connect
+def prepare_worker(**_: Any) -> None:
+    """Runs before the pool forks, so every worker process inherits the compiled code."""
+    # Imported here, because the settings choose numba's cache directory.
+    from engine.compilation import compile_engine
+
+    compile_engine()
 
 
 @worker_process_init.connect

@@ -1,8 +1,6 @@
 import time
-from typing import Any
 
 from celery import shared_task
-from celery.signals import worker_init
 from django.conf import settings
 from django.utils import timezone
 
@@ -10,16 +8,9 @@ from apps.backtests.completion import fail_backtest
 from apps.backtests.execution import process_row
 from apps.backtests.models import UNFINISHED_STATUSES, Backtest, FailureReason
 from apps.backtests.work_queue import claim_next_row, select_claimable_rows
-from engine.backtest.compilation import compile_backtest
 
 # After this long the task queues itself again, so that other tasks run and a worker can shut down.
 TIME_SLICE_SECONDS = 5
-
-
-@worker_init.connect
-def compile_engine(**_: Any) -> None:
-    """Runs before the pool forks, so every worker process inherits the compiled code."""
-    compile_backtest()
 
 
 @shared_task(soft_time_limit=120, time_limit=150)

@@ -96,8 +96,8 @@ class Evaluator:
         return compare_values(
             upper=self.get_value(upper, index),
             lower=self.get_value(lower, index),
-            previous_upper=self.get_value(upper, index, offset=1),
-            previous_lower=self.get_value(lower, index, offset=1),
+            previous_upper=self.get_value(upper, index, offset=1) if is_crossing else math.nan,
+            previous_lower=self.get_value(lower, index, offset=1) if is_crossing else math.nan,
             is_inclusive=is_inclusive,
             is_crossing=is_crossing,
         )

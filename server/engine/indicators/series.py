@@ -14,8 +14,8 @@ def shift_values(values: FloatArray, offset: int = 1) -> FloatArray:
     """Return the value `offset` elements earlier, which is undefined for the first `offset` elements."""
     if offset == 0:
         return values
-    shifted = np.full(len(values), np.nan)
-    shifted[offset:] = values[:-offset]
+    shifted = np.empty(len(values))
+    shifted[:offset], shifted[offset:] = np.nan, values[:-offset]
     return shifted
 
 
