@@ -6,7 +6,7 @@ from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 from django.urls import path
 
-from config.garbage_collection import tune_garbage_collector
+from config.memory import tune_memory_management
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -26,4 +26,4 @@ gc.freeze()
 
 # Django would otherwise import the views during the first request.
 import_module("config.urls")
-tune_garbage_collector()
+tune_memory_management()

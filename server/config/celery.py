@@ -5,7 +5,7 @@ from celery import Celery
 from celery.signals import setup_logging, task_postrun, worker_init, worker_process_init
 from django.db import close_old_connections
 
-from config.garbage_collection import tune_garbage_collector
+from config.memory import tune_memory_management
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -30,7 +30,7 @@ def prepare_worker(**_: Any) -> None:
 
 @worker_process_init.connect
 def prepare_worker_process(**_: Any) -> None:
-    tune_garbage_collector()
+    tune_memory_management()
 
 
 @worker_process_init.connect
