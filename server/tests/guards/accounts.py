@@ -62,10 +62,12 @@ class Account:
     references: dict
 
     def get_values(self, operation):
-        """Return the values for `operation`. Two input names have a meaning that depends on the path."""
+        """Return the values for `operation`. Some inputs need a value that depends on the path."""
         values = COMMON_VALUES | self.references
         if operation.path.startswith("/portfolio/paper"):
             values["position_id"] = values["paper_position_id"]
+        if operation.path == "/deployment-positions/{position_id}/exit":
+            values["side"] = "sell"
         if operation.path == "/scanners":
             values["state"] = "idle"
         return values
