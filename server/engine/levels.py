@@ -78,6 +78,7 @@ def get_stop_reason(levels: Levels) -> ExitReason:
     return ExitReason.TRAILING_STOP if levels.has_stop_trailed else ExitReason.STOP_LOSS
 
 
+@register_jitable(inline="always")
 def find_level_exit(rules: LevelRules, levels: Levels, candle: Candle) -> tuple[ExitReason, float] | None:
     """Return the reason and price of the exit that `levels` cause in `candle`. The stop precedes the target."""
     if is_stop_hit(rules, levels, candle.open):

@@ -7,16 +7,8 @@ from numba import njit
 
 from engine.arrays import BoolArray, FloatArray, IntArray
 from engine.backtest.trades import Trades
-from engine.levels import (
-    ExitReason,
-    LevelRules,
-    Levels,
-    compute_levels,
-    get_stop_reason,
-    is_stop_hit,
-    is_target_hit,
-    trail_stop,
-)
+from engine.candles import Candle
+from engine.levels import ExitReason, LevelRules, Levels, compute_levels, find_level_exit, trail_stop
 from engine.sizing import SizingRules, compute_quantity
 from engine.timing import TimingRules, compute_session_limits, is_entry_allowed
 
@@ -93,26 +85,22 @@ def find_exit(
     """Return the exit of the position that opens on `entry_index` and cannot stay open after `last_index`."""
     levels = compute_levels(rules.levels, data.open[entry_index])
     for index in range(entry_index, last_index + 1):
-        open_price, high, low = data.open[index], data.high[index], data.low[index]
+        timestamp, open_price = data.timestamp[index], data.open[index]
+        high, low, close = data.high[index], data.low[index], data.close[index]
         if index > entry_index:
             levels = trail_stop(rules.levels, levels, data.high[index - 1], data.low[index - 1])
             if data.exit_orders[index]:
                 return Exit(index, open_price, ExitReason.EXIT_CONDITION, levels)
 
-        if is_stop_hit(rules.levels, levels, open_price):
-            return Exit(index, open_price, get_stop_reason(levels), levels)
-        if is_target_hit(rules.levels, levels, open_price):
-            return Exit(index, open_price, ExitReason.TARGET, levels)
-        if data.timestamp[index] >= square_off_timestamp:
-            return Exit(index, open_price, ExitReason.SQUARE_OFF, levels)
-
-        adverse_price, favourable_price = (low, high) if rules.levels.sign > 0 else (high, low)
-        if is_stop_hit(rules.levels, levels, adverse_price):
-            return Exit(index, levels.stop_price, get_stop_reason(levels), levels)
-        if is_target_hit(rules.levels, levels, favourable_price):
-            return Exit(index, levels.target_price, ExitReason.TARGET, levels)
-        if data.timestamp[index] + rules.timing.candle_seconds >= square_off_timestamp:
-            return Exit(index, data.close[index], ExitReason.SQUARE_OFF, levels)
+        # If the square-off candle is missing, the position exits at the next open and meets no later price.
+        if timestamp >= square_off_timestamp:
+            high = low = close = open_price
+        level_exit = find_level_exit(rules.levels, levels, Candle(timestamp, open_price, high, low, close, 0.0))
+        if level_exit is not None:
+            reason, price = level_exit
+            return Exit(index, price, reason, levels)
+        if timestamp + rules.timing.candle_seconds >= square_off_timestamp:
+            return Exit(index, close, ExitReason.SQUARE_OFF, levels)
 
     if last_index < len(data.timestamp) - 1:
         return Exit(last_index, data.close[last_index], ExitReason.SQUARE_OFF, levels)
