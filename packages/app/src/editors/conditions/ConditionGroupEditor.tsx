@@ -73,6 +73,7 @@ function Group({ label, value, onChange, errors, emptyText, remainingCount, menu
 
   return (
     <Column role="group" aria-label={label} gap="xs" style={isNested && styles.nestedGroup}>
+      {isNested && <Text variant="label">Group</Text>}
       {(isNested || items.length > 1) && (
         <Row gap="xs">
           <Column isFlexible>
