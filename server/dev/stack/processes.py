@@ -25,13 +25,16 @@ def get_commands() -> dict[str, Command]:
     }
 
 
-def get_worker_command(queue_name: str) -> Command:
+def get_worker_command(queue_name: str, *, host: str = "%h", process_count: int = 2) -> Command:
+    # On a shared machine, backtests yield the CPU to alerts and requests.
+    priority_prefix = ["nice"] if queue_name == "backtests" else []
     return [
+        *priority_prefix,
         *CELERY,
         "worker",
         f"--queues={queue_name}",
-        f"--hostname={queue_name}@%h",
-        "--concurrency=2",
+        f"--hostname={queue_name}@{host}",
+        f"--concurrency={process_count}",
         "--without-gossip",
         "--without-mingle",
     ]
