@@ -26,6 +26,8 @@ CELERY_TASK_ROUTES = {
     "apps.deployments.tasks.sync_positions": {"queue": "external"},
     "apps.notifications.tasks.send_fallback_emails": {"queue": "external"},
     "apps.orders.tasks.reconcile_orders": {"queue": "external"},
+    # On Redis, 0 is the default and the highest priority. Bots and stop checks overtake a backlog of scans.
+    "apps.scanners.tasks.run_live_scanner": {"queue": "live", "priority": 9},
 }
 CELERY_TASK_IGNORE_RESULT = True
 
