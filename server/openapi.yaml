@@ -3883,7 +3883,7 @@ components:
         open_positions:
           type: array
           items:
-            $ref: '#/components/schemas/DeploymentPosition'
+            $ref: '#/components/schemas/PositionSummary'
           description: Empty once the deployment is stopped.
       required:
       - deployed_at
@@ -3952,11 +3952,6 @@ components:
         id:
           type: string
           format: uuid
-        deployment_id:
-          type: string
-          format: uuid
-        bot_id:
-          type: integer
         instrument:
           $ref: '#/components/schemas/Instrument'
         side:
@@ -3977,6 +3972,29 @@ components:
           - intraday
           - overnight
           type: string
+        open_quantity:
+          type: integer
+        stop_order:
+          allOf:
+          - $ref: '#/components/schemas/Order'
+          nullable: true
+          description: The working stop-loss order at the broker.
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_price:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+          description: Net of charges, as if the open quantity closed at `last_price`.
+        deployment_id:
+          type: string
+          format: uuid
+        bot_id:
+          type: integer
         is_paper:
           type: boolean
         paper_position_id:
@@ -3984,8 +4002,6 @@ components:
           format: uuid
           nullable: true
         quantity:
-          type: integer
-        open_quantity:
           type: integer
         entry_price:
           type: number
@@ -4017,11 +4033,6 @@ components:
           - contract_roll
           - contract_expiry
           type: string
-        stop_order:
-          allOf:
-          - $ref: '#/components/schemas/Order'
-          nullable: true
-          description: The working stop-loss order at the broker.
         is_monitored:
           type: boolean
           description: False once it is closed or its deployment is stopped.
@@ -4042,21 +4053,10 @@ components:
           - contract_expiry
           type: string
           description: Blank if no alert closed it.
-        closed_at:
-          type: string
-          format: date-time
-          nullable: true
         charges:
           type: number
           format: double
           description: Estimated, for the exited quantity.
-        last_price:
-          type: number
-          format: double
-        pnl:
-          type: number
-          format: double
-          description: Net of charges, as if the open quantity closed at `last_price`.
       required:
       - bot_id
       - broker
@@ -5838,6 +5838,63 @@ components:
       - product
       - quantity
       - symbol
+    PositionSummary:
+      type: object
+      description: 'What a deployment needs of a position: enough to name it and to
+        follow its P&L.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        instrument:
+          $ref: '#/components/schemas/Instrument'
+        side:
+          enum:
+          - buy
+          - sell
+          type: string
+        broker:
+          enum:
+          - zerodha
+          - upstox
+          - null
+          type: string
+          nullable: true
+          description: Null on paper.
+        product:
+          enum:
+          - intraday
+          - overnight
+          type: string
+        open_quantity:
+          type: integer
+        stop_order:
+          allOf:
+          - $ref: '#/components/schemas/Order'
+          nullable: true
+          description: The working stop-loss order at the broker.
+        closed_at:
+          type: string
+          format: date-time
+          nullable: true
+        last_price:
+          type: number
+          format: double
+        pnl:
+          type: number
+          format: double
+          description: Net of charges, as if the open quantity closed at `last_price`.
+      required:
+      - broker
+      - closed_at
+      - id
+      - instrument
+      - last_price
+      - open_quantity
+      - pnl
+      - product
+      - side
+      - stop_order
     PreviewStrategyRequest:
       type: object
       description: The rules that decide a position's quantity and square-off time.

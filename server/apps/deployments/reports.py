@@ -13,6 +13,8 @@ from apps.orders.models import Order
 from apps.strategies.snapshots import parse_snapshot
 from engine.levels import compute_levels
 
+REPORTED_FIELD_NAMES = [*(field.name for field in Position._meta.fields), "entry_order__broker", "entry_order__product"]
+
 
 class PositionReport(NamedTuple):
     position: Position
@@ -59,7 +61,8 @@ def build_deployment_reports(deployments: Collection[Deployment]) -> list[Deploy
         for deployment in deployments
     }
     open_positions = select_monitored_positions().filter(deployment__in=deployments).order_by("-created_at")
-    for report in build_position_reports(open_positions.select_related("instrument", "entry_order")):
+    open_positions = open_positions.select_related("entry_order").only(*REPORTED_FIELD_NAMES)
+    for report in build_position_reports(open_positions.prefetch_related("instrument")):
         reports[report.position.deployment_id].open_positions.append(report)
     return list(reports.values())
 

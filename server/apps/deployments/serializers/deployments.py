@@ -3,7 +3,7 @@ from rest_framework import serializers
 from apps.common.choices import get_enum_choices
 from apps.conditions.serializers import ConditionResultSerializer, OperandSerializer
 from apps.deployments.choices import BotStatus, DeploymentState, DeploymentType, SkipReason, Validity
-from apps.deployments.serializers.positions import DeploymentPositionSerializer
+from apps.deployments.serializers.positions import DeploymentPositionSerializer, PositionSummarySerializer
 from apps.market.serializers import InstrumentSerializer
 from apps.strategies.serializers.strategies import DescribedDefinitionSerializer
 from engine.markets import Side
@@ -38,7 +38,7 @@ class DeploymentSerializer(serializers.Serializer):
     trade_count = serializers.IntegerField(help_text="Closed positions.")
     realised_pnl = serializers.FloatField(help_text="Of the closed positions, net of charges.")
     pnl = serializers.FloatField(help_text="`realised_pnl` plus the `pnl` of each open position.")
-    open_positions = DeploymentPositionSerializer(many=True, help_text="Empty once the deployment is stopped.")
+    open_positions = PositionSummarySerializer(many=True, help_text="Empty once the deployment is stopped.")
 
 
 class BotSerializer(serializers.Serializer):

@@ -11,7 +11,7 @@ export const TYPE_APPEARANCES = {
 export const DEPLOY_LABELS = { live: 'Deploy Live', paper: 'Paper Trade' };
 
 /** Names the positions that stay open when their deployments stop. Returns undefined if there are none. */
-export function describeUnmonitoredPositions(positions: Schemas['DeploymentPosition'][]): string | undefined {
+export function describeUnmonitoredPositions(positions: Schemas['PositionSummary'][]): string | undefined {
   if (positions.length === 0) return undefined;
   const lines = positions.map(({ instrument, open_quantity, broker, stop_order }) => {
     const account = broker ? `at ${BROKER_NAMES[broker]}` : 'on paper';

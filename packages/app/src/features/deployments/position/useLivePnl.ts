@@ -1,9 +1,9 @@
-import type { Position } from '../queries';
+import type { Schemas } from '../../../api';
 
 import { useLiveQuotes } from '../../../api';
 
 /** The total P&L of `positions`: the server's valuation, moved to each live price. */
-export function useLivePnl(positions: Position[]): number {
+export function useLivePnl(positions: Schemas['PositionSummary'][]): number {
   const quotes = useLiveQuotes(
     positions.filter(({ closed_at }) => !closed_at).map(({ instrument }) => instrument.symbol),
   );

@@ -6,7 +6,7 @@ import { useStopLossPlacement } from '../../../editors/deployments/useStopLossPl
 import { formatQuantity } from '../../../editors/trading/labels';
 import { Banner } from '../../../ui';
 
-type Position = Schemas['DeploymentPosition'];
+type Position = Schemas['PositionSummary'];
 
 interface UnprotectedPositionsProps {
   params: OrderEntryParams;
