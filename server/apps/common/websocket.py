@@ -5,7 +5,7 @@ them as the unions `ServerMessage` and `ClientMessage`.
 """
 
 import json
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from functools import cache
 from uuid import UUID
 
@@ -57,18 +57,20 @@ def send_user_message(user_id: UUID, message: ServerMessage) -> None:
 
 def send_user_messages(messages: Iterable[tuple[UUID, ServerMessage]]) -> None:
     """The bulk form of `send_user_message`, which costs one Redis command."""
-    publish_on_commit([(str(user_id), message.render_json()) for user_id, message in messages])
+    publish_on_commit(list(messages))
 
 
 def close_session_connections(session_id: UUID) -> None:
-    publish_on_commit([(str(session_id), None)])
+    publish_on_commit([(session_id, None)])
 
 
-def publish_on_commit(texts: list[tuple[str, str | None]]) -> None:
-    """Publish pairs of a user or session id and a text. A text of None closes the recipient's connections."""
+def publish_on_commit(messages: Sequence[tuple[UUID, ServerMessage | None]]) -> None:
+    """Publish pairs of a user or session id and a message. A message of None closes the recipient's connections."""
 
-    def publish_texts() -> None:
+    def publish_messages() -> None:
+        # Rendered after the commit, so that the transaction's locks are not held meanwhile.
+        texts = [(str(recipient_id), message.render_json() if message else None) for recipient_id, message in messages]
         get_redis_client().publish(get_channel_name(MESSAGES_TOPIC), json.dumps(texts))
 
-    if texts:
-        transaction.on_commit(publish_texts, robust=True)
+    if messages:
+        transaction.on_commit(publish_messages, robust=True)
