@@ -105,6 +105,8 @@ class AppConsumer(AsyncWebsocketConsumer):
         self.is_authenticated = True
         self.user_id = session.user_id
         queue = await self.resources.enter_async_context(message_hub.subscribe([session.user_id, session.id]))
+        # Checked again, because a sign-out before the subscription started would otherwise go unnoticed.
+        await database_sync_to_async(authenticate_access_token)(access_token)
         await self.send(AuthenticatedMessage({}).render_json())
         # Read after subscribing, so that a notification created in between is not missed.
         if notifications := await database_sync_to_async(get_missed_notifications)(self.user_id):
