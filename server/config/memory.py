@@ -1,6 +1,7 @@
 import gc
 
-GC_ALLOCATION_THRESHOLD = 50_000
+# A higher value makes each collection of the youngest generation a noticeable pause.
+GC_ALLOCATION_THRESHOLD = 10_000
 # Just below the largest value that glibc gives to its dynamic mmap threshold.
 REUSED_ALLOCATION_BYTES = 30 * 2**20
 
